@@ -1,0 +1,32 @@
+import { buildSync } from 'esbuild';
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const FOLDER = join(__dirname, '../src/pageScripts');
+const ENTRIES = ['pull', 'watch', 'restoreScroll', 'find', 'darken', 'reader'];
+
+/** The source of an expression whose value is the entry's default export. It leaves no name behind in the page. */
+const bundle = (entry: string): string => {
+    const { outputFiles } = buildSync({
+        entryPoints: [join(FOLDER, 'inPage', `${entry}.ts`)],
+        bundle: true,
+        minify: true,
+        write: false,
+        format: 'iife',
+        globalName: 'entry',
+        target: 'chrome80',
+        legalComments: 'none',
+    });
+    return `(()=>{${outputFiles[0].text.trim()}return entry.default})()`;
+};
+
+/** Writes src/pageScripts/bundles.js. Hermes keeps no function source, so pages get their scripts as strings. */
+export const bundlePageScripts = (): void => {
+    const target = join(FOLDER, 'bundles.js');
+    const source = ENTRIES.map(entry => `export const ${entry} = ${JSON.stringify(bundle(entry))};\n`).join('');
+    if (!existsSync(target) || readFileSync(target, 'utf8') !== source) {
+        const draft = `${target}.${process.pid}`;
+        writeFileSync(draft, source);
+        renameSync(draft, target);
+    }
+};

@@ -1,0 +1,35 @@
+import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from 'react-native';
+
+/** `level` is 0 to 100, or negative for no reading. `charging` is true whenever the phone is plugged in. */
+export type BatteryReport = { level: number; charging: boolean };
+
+/** The screen and the phone's signals. A negative number always means no reading. */
+export interface Spec extends TurboModule {
+    /** Rejects when there is no window to hold. The hold passes to a recreated activity. */
+    acquire(): Promise<void>;
+    release(): void;
+    /** Overrides the window's brightness, 0 to 1. A negative value hands it back. */
+    setBrightness(value: number): void;
+    /** While blocked, a page's video or wake lock does not keep the screen on. */
+    setPageHoldBlocked(blocked: boolean): void;
+
+    getBattery(): BatteryReport;
+    /** PowerManager's status, from 0 (none) to 6 (shutdown). */
+    getThermal(): number;
+    /** The user's own level, 0 to 1, on the scale of `setBrightness`. */
+    getSystemBrightness(): number;
+
+    /** Starts or stops one listener: `battery`, `thermal`, `lux`, `touch` or `systemBrightness`. */
+    watch(signal: string, on: boolean): void;
+
+    /** Only when the level or the charger changed. */
+    readonly onBattery: CodegenTypes.EventEmitter<BatteryReport>;
+    readonly onThermal: CodegenTypes.EventEmitter<number>;
+    /** The first reading at once, then at most one a second. The last value is never lost. */
+    readonly onLux: CodegenTypes.EventEmitter<number>;
+    /** A finger or key went down anywhere in the window, and once a second while a finger moves. */
+    readonly onTouch: CodegenTypes.EventEmitter<void>;
+    readonly onSystemBrightness: CodegenTypes.EventEmitter<number>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('KeepAwake');

@@ -1,0 +1,51 @@
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView, type WebViewMessageEvent } from 'react-native-webview';
+import type { PageEvent, SendCommand } from '../types/pageView';
+
+interface PageViewProps {
+    /** The incognito profile's name. Fixed for the life of the view. */
+    profile?: string;
+    textScale: number;
+    /** Called once the view can take commands. What it returns is called when the view goes. */
+    onReady: (send: SendCommand) => () => void;
+    onEvent: (event: PageEvent) => void;
+}
+
+const ANY_ORIGIN = ['*'];
+
+/**
+ * The one web view. Our Kotlin subclass takes over the library's message channel in both directions: `postMessage`
+ * carries commands to it, and `onMessage` carries its events, with anything a page says wrapped as a `message`.
+ */
+const PageView = ({ profile, textScale, onReady, onEvent }: PageViewProps) => {
+    const view = useRef<WebView>(null);
+
+    useEffect(() => onReady(command => view.current?.postMessage(JSON.stringify(command))), [onReady]);
+
+    const receive = useCallback(
+        ({ nativeEvent }: WebViewMessageEvent) => onEvent(JSON.parse(nativeEvent.data) as PageEvent),
+        [onEvent],
+    );
+
+    return (
+        <WebView
+            ref={view}
+            profile={profile}
+            textZoom={textScale}
+            onMessage={receive}
+            originWhitelist={ANY_ORIGIN}
+            thirdPartyCookiesEnabled={false}
+            mediaPlaybackRequiresUserAction
+            overScrollMode="never"
+            style={styles.canvas}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    // A page that names no background expects white.
+    canvas: { backgroundColor: '#ffffff' },
+});
+
+export default memo(PageView);

@@ -1,0 +1,7 @@
+// scripts/bundlePageScripts.ts writes bundles.js: one expression for each entry in inPage/.
+export const pull: string;
+export const watch: string;
+export const restoreScroll: string;
+export const find: string;
+export const darken: string;
+export const reader: string;

@@ -1,0 +1,18 @@
+/** State that outlives one run of a script and ends with the document. `create` runs once per document. */
+export const perDocument = <T>(name: string, create: () => T): T => {
+    const holder = document as unknown as Record<symbol, T | undefined>;
+    const key = Symbol.for(`keepAwake.${name}`);
+    return (holder[key] ??= create());
+};
+
+export const isTopFrame = (): boolean => window === window.top;
+
+/** Listens ahead of the page's own handlers, and never holds up scrolling. */
+export const observe = <K extends keyof WindowEventMap>(
+    type: K,
+    listener: (event: WindowEventMap[K]) => void,
+    target: EventTarget = window,
+): (() => void) => {
+    target.addEventListener(type, listener as EventListener, { capture: true, passive: true });
+    return () => target.removeEventListener(type, listener as EventListener, true);
+};

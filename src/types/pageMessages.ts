@@ -1,0 +1,31 @@
+/** `query` searches afresh, `step` moves the highlight. An empty query clears it. */
+export type FindRequest = { query: string } | { step: 1 | -1 };
+
+export interface ReaderBlock {
+    kind: 'heading' | 'paragraph' | 'item' | 'quote' | 'code';
+    text: string;
+    /** A heading's rank, or how deep a list item is nested, from 1. */
+    level?: number;
+    /** A list item's bullet or number. */
+    marker?: string;
+}
+
+export interface Article {
+    title: string;
+    rtl: boolean;
+    blocks: ReaderBlock[];
+}
+
+/** What our scripts tell the app. Any page can forge these, so they are validated and carry no authority. */
+export type PageMessage =
+    | { type: 'typed'; frame: string; typed: boolean }
+    | { type: 'scroll'; y: number }
+    /** `index` counts from 1, and is 0 when nothing matches. */
+    | { type: 'found'; index: number; total: number }
+    | { type: 'article'; article: Article | null };
+
+/** The pull script's answers. The web view takes these itself; they never reach React. */
+export type PullAnswer = 'pull:yes' | 'pull:no';
+
+/** In UTF-16 units. The web view drops longer messages. */
+export const MAX_MESSAGE_LENGTH = 2_000_000;
