@@ -1,0 +1,46 @@
+import { drawnParent } from './rendered';
+
+/** The share of a scroller's height, at each end, where a sticky bar may cover a match. */
+const MARGIN = 0.25;
+
+const offset = (from: number, to: number, start: number, size: number, margin: number): number =>
+    from >= start + size * margin && to <= start + size * (1 - margin)
+        ? 0
+        : from - start - Math.max(0, size - (to - from)) / 2;
+
+const centre = (range: Range, scroller: Element | Window, view: DOMRect): void => {
+    const match = range.getBoundingClientRect();
+    scroller.scrollBy({
+        left: offset(match.left, match.right, view.left, view.width, 0),
+        top: offset(match.top, match.bottom, view.top, view.height, MARGIN),
+        behavior: 'instant',
+    });
+};
+
+const visibleArea = (): DOMRect => {
+    const { offsetLeft, offsetTop, width, height } = visualViewport!;
+    return new DOMRect(offsetLeft, offsetTop, width, height);
+};
+
+const isInside = (inner: DOMRect, outer: DOMRect): boolean =>
+    inner.top >= outer.top && inner.bottom <= outer.bottom && inner.left >= outer.left && inner.right <= outer.right;
+
+/** Scrolls by the match's own box, because its element can be many screens tall. */
+export const reveal = (range: Range): void => {
+    const parent = drawnParent(range.startContainer as Text);
+    // Only scrollIntoView pans a zoomed page and lays out what `content-visibility: auto` has skipped.
+    if (!isInside(range.getBoundingClientRect(), visibleArea())) {
+        parent?.scrollIntoView({ block: 'center', inline: 'nearest', behavior: 'instant' });
+    }
+    for (let element = parent; element; element = drawnParent(element)) {
+        const style = getComputedStyle(element);
+        const isPage = element === document.scrollingElement || element === document.documentElement;
+        if (!isPage && style.overflow !== 'visible') {
+            centre(range, element, element.getBoundingClientRect());
+        }
+        if (style.position === 'fixed') {
+            return;
+        }
+    }
+    centre(range, window, visibleArea());
+};
