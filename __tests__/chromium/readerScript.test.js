@@ -22,7 +22,7 @@ const item = (marker, text, level = 1) => ({ kind: 'item', level, marker, text }
 
 test('keeps the shape of an article and drops what surrounds it', async () => {
     const article = await articleOf(`<title>A plain loaf</title><style>.gone{display:none}</style>${MENU}
-        <article><h1>A plain loaf</h1>${STORY}<h2>Method</h2>
+        <article><h1>A plain loaf</h1>${STORY}<h2>Method <a href="#method">¶</a></h2>
         <ol start="3"><li>Mix<ul><li>by <b>hand</b></ul>then rest<li><p>Fold</p><p>Twice</p><li value="9">Bake</ol>
         <blockquote><p>Be patient.</p></blockquote><pre><code>if (warm)\n    <b>wait</b>();\n</code></pre>
         <p>One\n  line<br> two &lt;b&gt;</p><p class="gone">Hidden</p><button>Share</button>

@@ -4,10 +4,14 @@ const NOT_READ = 'button:not(:is(h2, h3, h4) > *), svg, rt, rp';
 /** Folded away for now, as a recipe's "Method" tab is, but part of the page. */
 const FOLDED = '[role=tabpanel], [hidden=until-found]';
 
+const isPermalink = (element: Element): boolean =>
+    element.localName === 'a' && /^\s*[#¶§]\s*$/.test(element.textContent ?? '');
+
 const isRead = (element: Element): boolean => {
     const style = getComputedStyle(element);
     const hidden = isHidden(element, style) || style.visibility !== 'visible';
-    return !isTextless(element) && !element.matches(NOT_READ) && (!hidden || element.matches(FOLDED));
+    const skipped = isTextless(element) || isPermalink(element) || element.matches(NOT_READ);
+    return !skipped && (!hidden || element.matches(FOLDED));
 };
 
 /** The children that can hold text for the reader view. */
