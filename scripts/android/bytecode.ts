@@ -1,0 +1,33 @@
+import { execFileSync } from 'node:child_process';
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+import { inModules, OUTPUT, runTool } from './project';
+
+const MAX_BYTES = 2_800_000;
+const COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
+    darwin: 'osx-bin/hermesc',
+    win32: 'win64-bin/hermesc.exe',
+};
+
+const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(2)} MB`;
+
+/** Bundles and compiles the app with the options that Gradle gives a release. */
+export const checkBytecode = (): string[] => {
+    const bundle = join(OUTPUT, 'index.android.bundle');
+    const bytecode = `${bundle}.hbc`;
+    runTool('react-native/cli.js', [
+        'bundle',
+        '--platform=android',
+        '--dev=false',
+        '--minify=false',
+        '--entry-file=index.js',
+        `--bundle-output=${bundle}`,
+        `--assets-dest=${join(OUTPUT, 'res')}`,
+    ]);
+    const compiler = inModules(`hermes-compiler/hermesc/${COMPILERS[process.platform] ?? 'linux64-bin/hermesc'}`);
+    execFileSync(compiler, ['-w', '-emit-binary', '-O', '-output-source-map', '-out', bytecode, bundle]);
+
+    const { size } = statSync(bytecode);
+    console.log(`Release bytecode: ${megabytes(size)} (limit ${megabytes(MAX_BYTES)})`);
+    return size > MAX_BYTES ? [`The bytecode is ${size - MAX_BYTES} bytes over its limit`] : [];
+};
