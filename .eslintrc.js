@@ -1,7 +1,7 @@
 module.exports = {
     root: true,
     extends: '@react-native',
-    ignorePatterns: ['android/', '.cache/', '.preview-profile/', 'src/pageScripts/bundles.js'],
+    ignorePatterns: ['/android/', '.cache/', '.preview-profile/', 'src/pageScripts/bundles.js'],
     rules: {
         'no-console': 'error',
         'no-void': ['error', { allowAsStatement: true }],

@@ -1,14 +1,16 @@
-import { buildSync } from 'esbuild';
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { loadPackage } from './loadPackage';
+
+const { buildSync }: typeof import('esbuild') = loadPackage('esbuild');
 
 const FOLDER = join(__dirname, '../src/pageScripts');
 const ENTRIES = ['pull', 'watch', 'restoreScroll', 'find', 'darken', 'reader'];
 
 /** The source of an expression whose value is the entry's default export. It leaves no name behind in the page. */
-const bundle = (entry: string): string => {
+export const bundleEntry = (path: string): string => {
     const { outputFiles } = buildSync({
-        entryPoints: [join(FOLDER, 'inPage', `${entry}.ts`)],
+        entryPoints: [path],
         bundle: true,
         minify: true,
         write: false,
@@ -23,6 +25,7 @@ const bundle = (entry: string): string => {
 /** Writes src/pageScripts/bundles.js. Hermes keeps no function source, so pages get their scripts as strings. */
 export const bundlePageScripts = (): void => {
     const target = join(FOLDER, 'bundles.js');
+    const bundle = (entry: string) => bundleEntry(join(FOLDER, 'inPage', `${entry}.ts`));
     const source = ENTRIES.map(entry => `export const ${entry} = ${JSON.stringify(bundle(entry))};\n`).join('');
     if (!existsSync(target) || readFileSync(target, 'utf8') !== source) {
         const draft = `${target}.${process.pid}`;

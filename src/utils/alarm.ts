@@ -1,0 +1,33 @@
+import type { Clock } from '../types/device';
+
+export const systemClock: Clock = {
+    now: () => Date.now(),
+    after: (ms, run) => {
+        const timer = setTimeout(run, ms);
+        return () => clearTimeout(timer);
+    },
+};
+
+/** One pending call. Setting it again replaces the call before. */
+export class Alarm {
+    private cancel: (() => void) | null = null;
+
+    constructor(private readonly clock: Clock = systemClock) {}
+
+    get pending(): boolean {
+        return this.cancel !== null;
+    }
+
+    set(ms: number, run: () => void): void {
+        this.clear();
+        this.cancel = this.clock.after(ms, () => {
+            this.cancel = null;
+            run();
+        });
+    }
+
+    clear(): void {
+        this.cancel?.();
+        this.cancel = null;
+    }
+}

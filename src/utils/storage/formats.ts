@@ -1,0 +1,111 @@
+import * as v from 'valibot';
+import { DEFAULT_SETTINGS } from '../../constants/defaults';
+import { LANGUAGES } from '../../constants/languages';
+import { LOW_BATTERY, MAX_ICON_LENGTH, MAX_URL_LENGTH, type Range, TEXT_SCALE } from '../../constants/limits';
+import {
+    AWAKE_DEFAULTS,
+    type Bookmark,
+    type HistoryEntry,
+    MODES,
+    type Settings,
+    SITE_CHOICES,
+    type SiteRule,
+    STARTUP_CHOICES,
+    type Tab,
+    TIMER_CHOICES,
+} from '../../types/data';
+import { newId, tidyTitle } from '../text';
+import { isWebUrl } from '../url';
+
+// A bad field takes its fallback. A record is dropped only when what identifies it is bad.
+
+const whole = (min: number, max = Number.MAX_SAFE_INTEGER) =>
+    v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+const within = ({ min, max }: Range) => whole(min, max);
+
+const Id = v.fallback(v.pipe(v.string(), v.nonEmpty(), v.maxLength(64)), newId);
+const WebUrl = v.pipe(v.string(), v.maxLength(MAX_URL_LENGTH), v.check(isWebUrl));
+const Title = v.fallback(v.pipe(v.string(), v.transform(tidyTitle)), '');
+const Time = v.fallback(
+    v.pipe(
+        v.string(),
+        v.check(text => /^\d{4}-/.test(text) && !Number.isNaN(Date.parse(text))),
+    ),
+    new Date(0).toISOString(),
+);
+const TextScale = v.pipe(within(TEXT_SCALE), v.multipleOf(TEXT_SCALE.step));
+
+export const IconUri = v.pipe(v.string(), v.startsWith('data:image/'), v.maxLength(MAX_ICON_LENGTH));
+
+const setting = <K extends keyof Settings>(key: K, schema: v.GenericSchema<unknown, Settings[K]>) =>
+    v.fallback(schema, () => DEFAULT_SETTINGS[key]);
+
+const SettingsRecord = v.object({
+    startup: setting('startup', v.picklist(STARTUP_CHOICES)),
+    homeUrl: setting('homeUrl', v.nullable(WebUrl)),
+    searchTemplate: setting('searchTemplate', v.pipe(WebUrl, v.includes('%s'))),
+    httpsOnly: setting('httpsOnly', v.boolean()),
+    darken: setting('darken', v.boolean()),
+    textScale: setting('textScale', TextScale),
+    language: setting('language', v.picklist(['system', ...LANGUAGES])),
+    darkInterface: setting('darkInterface', v.boolean()),
+    pullToRefresh: setting('pullToRefresh', v.boolean()),
+    keepAwakeDefault: setting('keepAwakeDefault', v.picklist(AWAKE_DEFAULTS)),
+    lowBatteryPercent: setting('lowBatteryPercent', within(LOW_BATTERY)),
+    thermalPause: setting('thermalPause', v.boolean()),
+    timerDefaultMin: setting('timerDefaultMin', v.picklist(TIMER_CHOICES)),
+    smartDim: setting('smartDim', v.boolean()),
+    dimFloor: setting('dimFloor', v.pipe(v.number(), v.minValue(0.1), v.maxValue(1))),
+    immersiveSuggested: setting('immersiveSuggested', v.boolean()),
+});
+
+const BookmarkRecord = v.pipe(
+    v.object({ id: Id, url: WebUrl, title: Title, createdAt: Time, updatedAt: Time }),
+    v.transform(bookmark => ({ ...bookmark, title: bookmark.title || tidyTitle(bookmark.url) })),
+);
+
+const HistoryRecord = v.object({
+    id: Id,
+    url: WebUrl,
+    title: Title,
+    visitCount: v.fallback(whole(1), 1),
+    lastVisitedAt: Time,
+});
+
+const SiteRuleRecord = v.object({
+    host: v.pipe(v.string(), v.nonEmpty(), v.toLowerCase()),
+    keepAwake: v.fallback(v.picklist(SITE_CHOICES), 'follow'),
+    mode: v.fallback(v.nullable(v.picklist(MODES)), null),
+    textScale: v.fallback(v.nullable(TextScale), null),
+});
+
+const TabRecord = v.object({
+    id: Id,
+    url: v.union([v.literal(''), WebUrl]),
+    title: Title,
+    faviconUri: v.fallback(v.nullable(IconUri), null),
+    incognito: v.optional(v.literal(false), false),
+    position: v.fallback(whole(0), 0),
+    lastActiveAt: Time,
+    scrollY: v.fallback(whole(0), 0),
+});
+
+/** The valid records, the first of each key. Throws when the data is no list at all. */
+const listOf =
+    <T>(record: v.GenericSchema<unknown, T>, keyOf: (item: T) => string) =>
+    (data: unknown): T[] => {
+        const items = new Map<string, T>();
+        for (const entry of v.parse(v.custom<unknown[]>(Array.isArray), data)) {
+            const result = v.safeParse(record, entry);
+            if (result.success && !items.has(keyOf(result.output))) {
+                items.set(keyOf(result.output), result.output);
+            }
+        }
+        return [...items.values()];
+    };
+
+export const parseSettings = (data: unknown): Settings => v.parse(SettingsRecord, data);
+export const parseBookmarks = listOf<Bookmark>(BookmarkRecord, bookmark => bookmark.url);
+export const parseHistory = listOf<HistoryEntry>(HistoryRecord, entry => entry.url);
+export const parseSiteRules = listOf<SiteRule>(SiteRuleRecord, rule => rule.host);
+export const parseTabs = listOf<Tab>(TabRecord, tab => tab.id);

@@ -1,0 +1,26 @@
+import { DEFAULT_SETTINGS } from '../../constants/defaults';
+import { SECOND } from '../../constants/limits';
+import type { Bookmark, HistoryEntry, Settings, SiteRule, Tab } from '../../types/data';
+import { parseBookmarks, parseHistory, parseSettings, parseSiteRules, parseTabs } from './formats';
+import { type Backend, type Format, type StorageFault, StoredValue } from './storedValue';
+
+export type SavedData = ReturnType<typeof createSavedData>;
+
+/** The five stored values. Each is read by its first `sync`. */
+export const createSavedData = (backend: Backend, onFault: (fault: StorageFault) => void) => {
+    const stored = <T>(format: Format<T>) => new StoredValue(backend, format, onFault);
+    return {
+        settings: stored<Settings>({ key: 'settings', empty: DEFAULT_SETTINGS, parse: parseSettings }),
+        bookmarks: stored<Bookmark[]>({ key: 'bookmarks', empty: [], parse: parseBookmarks }),
+        siteRules: stored<SiteRule[]>({ key: 'siteRules', empty: [], parse: parseSiteRules }),
+        tabs: stored<Tab[]>({ key: 'tabs', empty: [], parse: parseTabs, writeDelayMs: SECOND / 2 }),
+        history: stored<HistoryEntry[]>({
+            key: 'history',
+            empty: [],
+            parse: parseHistory,
+            // Newest first, so the oldest go.
+            shrink: entries => entries.slice(0, Math.floor(entries.length * 0.95)),
+            writeDelayMs: SECOND,
+        }),
+    };
+};
