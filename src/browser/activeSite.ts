@@ -1,0 +1,39 @@
+import type { ActiveSite } from '../keepAwake/session';
+import type { SiteRule, Tab } from '../types/data';
+import type { Prompts } from '../utils/prompts';
+import type { SiteRules } from '../utils/siteRules';
+import { Store, withFields } from '../utils/store';
+import { hostOf } from '../utils/url';
+import type { Browser } from './browser';
+
+export const ruleOfTab = (siteRules: SiteRules, tab: Pick<Tab, 'url' | 'incognito'> | undefined): SiteRule | null => {
+    const host = tab && hostOf(tab.url);
+    return host ? siteRules.ruleFor(host, tab.incognito) : null;
+};
+
+export interface EditableSite extends ActiveSite {
+    edit(fields: Partial<Omit<SiteRule, 'host'>>): void;
+}
+
+/** The rule of the active tab's site. It changes only when the site or its rule does. */
+export const createActiveSite = (browser: Browser, siteRules: SiteRules, prompts: Prompts): EditableSite => {
+    const rule = new Store<SiteRule | null>(null);
+    const update = () => {
+        const before = rule.get();
+        const next = ruleOfTab(siteRules, browser.activeTab());
+        rule.set(before && next ? withFields(before, next) : next);
+    };
+    browser.state.subscribe(update);
+    siteRules.subscribe(update);
+    update();
+    return {
+        get: rule.get,
+        subscribe: rule.subscribe,
+        edit: fields => {
+            const host = rule.get()?.host;
+            if (host && !siteRules.edit(host, browser.activeTab()?.incognito ?? false, fields)) {
+                prompts.tell('rulesFull');
+            }
+        },
+    };
+};

@@ -1,0 +1,118 @@
+import * as v from 'valibot';
+import { SECOND } from '../constants/limits';
+import { findScript, readerScript, restoreScrollScript } from '../pageScripts';
+import { type Article, type FindRequest, MAX_MESSAGE_LENGTH, type PageMessage } from '../types/pageMessages';
+import { Alarm } from '../utils/alarm';
+import type { Store } from '../utils/store';
+import type { PageState } from './pageState';
+
+const READER_PATIENCE_MS = 10 * SECOND;
+const MAX_SHORT_MESSAGE = 200;
+const MAX_TYPED_FRAMES = 100;
+
+const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const Block = v.object({
+    kind: v.picklist(['heading', 'paragraph', 'item', 'quote', 'code']),
+    text: v.string(),
+    level: v.optional(Count),
+    marker: v.optional(v.string()),
+});
+const Message: v.GenericSchema<string, PageMessage> = v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.variant('type', [
+        v.object({ type: v.literal('typed'), frame: v.string(), typed: v.boolean() }),
+        v.object({ type: v.literal('scroll'), y: Count }),
+        v.object({ type: v.literal('found'), index: Count, total: Count }),
+        v.object({
+            type: v.literal('article'),
+            article: v.nullable(v.object({ title: v.string(), rtl: v.boolean(), blocks: v.array(Block) })),
+        }),
+    ]),
+);
+
+/** The app's side of the scripts in one page: typed text, scroll position, find and reader view. */
+export class PageContent {
+    private readonly typedFrames = new Set<string>();
+    private readonly readerPatience = new Alarm();
+    private onArticle: ((article: Article | null) => void) | null = null;
+
+    constructor(
+        private readonly state: Store<PageState>,
+        private readonly run: (script: string) => void,
+        private readonly onScroll: (y: number) => void,
+    ) {}
+
+    get hasTypedText(): boolean {
+        return this.typedFrames.size > 0;
+    }
+
+    /** The document is gone. */
+    reset(): void {
+        this.typedFrames.clear();
+        this.state.patch({ found: null });
+        this.deliverArticle(null);
+    }
+
+    scrollTo(y: number): void {
+        this.run(restoreScrollScript(y));
+    }
+
+    openFind = (): void => this.state.patch({ found: this.state.get().found ?? { index: 0, total: 0 } });
+
+    find = (request: FindRequest): void => this.run(findScript(request));
+
+    closeFind = (): void => {
+        if (this.state.get().found) {
+            this.state.patch({ found: null });
+            this.find({ query: '' });
+        }
+    };
+
+    readArticle(): Promise<Article | null> {
+        this.deliverArticle(null);
+        return new Promise(resolve => {
+            this.onArticle = resolve;
+            this.readerPatience.set(READER_PATIENCE_MS, () => this.deliverArticle(null));
+            this.run(readerScript());
+        });
+    }
+
+    /** Only an article that was asked for may be long, and a frame may only say that it holds typed text. */
+    receive(data: string, mainFrame: boolean): void {
+        const limit = mainFrame && this.onArticle ? MAX_MESSAGE_LENGTH : MAX_SHORT_MESSAGE;
+        const result = data.length <= limit ? v.safeParse(Message, data) : null;
+        if (result?.success && (mainFrame || result.output.type === 'typed')) {
+            this.obey(result.output);
+        }
+    }
+
+    private obey(message: PageMessage): void {
+        switch (message.type) {
+            case 'typed':
+                if (!message.typed) {
+                    this.typedFrames.delete(message.frame);
+                } else if (this.typedFrames.size < MAX_TYPED_FRAMES) {
+                    this.typedFrames.add(message.frame);
+                }
+                break;
+            case 'scroll':
+                this.onScroll(message.y);
+                break;
+            case 'found':
+                if (this.state.get().found) {
+                    this.state.patch({ found: { index: message.index, total: message.total } });
+                }
+                break;
+            case 'article':
+                this.deliverArticle(message.article);
+                break;
+        }
+    }
+
+    private deliverArticle(article: Article | null): void {
+        this.readerPatience.clear();
+        this.onArticle?.(article);
+        this.onArticle = null;
+    }
+}

@@ -1,0 +1,83 @@
+import { SECOND } from '../constants/limits';
+import { Alarm } from '../utils/alarm';
+import type { Prompts } from '../utils/prompts';
+import type { Store } from '../utils/store';
+import type { PageState } from './pageState';
+
+const GIVE_UP_MS = 10 * SECOND;
+
+/** One page's refresh, from a pull or the reload button, and the questions that guard what the page holds. */
+export class Refresh {
+    /** The user has agreed to lose the page's state, so its own `beforeunload` need not ask again. */
+    private agreed = false;
+    private withdraw: (() => void) | null = null;
+    private readonly patience = new Alarm();
+
+    constructor(
+        private readonly state: Store<PageState>,
+        private readonly prompts: Prompts,
+    ) {}
+
+    get running(): boolean {
+        return this.state.get().refreshing;
+    }
+
+    request(hasTypedText: boolean, reload: () => void): void {
+        if (this.running) {
+            return;
+        }
+        this.state.patch({ refreshing: true });
+        if (hasTypedText) {
+            this.ask('typed', yes => {
+                this.agreed = yes;
+                if (yes) {
+                    reload();
+                }
+            });
+        } else {
+            this.wait();
+            reload();
+        }
+    }
+
+    /** The engine asks before it leaves a page or sends a form again, in a refresh or any other navigation. */
+    relay(about: 'leave' | 'resend', answer: (yes: boolean) => void): void {
+        if (about === 'leave' && this.agreed) {
+            answer(true);
+        } else {
+            this.ask(about, answer);
+        }
+    }
+
+    /** The engine finished a load. That isn't this refresh's result while a question is still open. */
+    finish(succeeded: boolean): void {
+        if (this.running && !this.withdraw) {
+            this.prompts.spoken.set({ key: succeeded ? 'refreshed' : 'notRefreshed' });
+            this.cancel();
+        }
+    }
+
+    cancel(): void {
+        this.agreed = false;
+        this.patience.clear();
+        this.state.patch({ refreshing: false });
+        this.withdraw?.();
+    }
+
+    private wait(): void {
+        this.patience.set(GIVE_UP_MS, () => this.finish(false));
+    }
+
+    private ask(topic: 'typed' | 'leave' | 'resend', onAnswer: (yes: boolean) => void): void {
+        this.patience.clear();
+        this.withdraw = this.prompts.ask(topic, yes => {
+            this.withdraw = null;
+            if (!yes) {
+                this.cancel();
+            } else if (this.running) {
+                this.wait();
+            }
+            onAnswer(yes);
+        });
+    }
+}
