@@ -1,0 +1,70 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import type { Page } from '../../browser/page';
+import { useStore } from '../../hooks/useStore';
+import { gap } from '../../theme';
+import IconButton from '../IconButton';
+import Label from '../Label';
+import { Line } from '../layout';
+import { RoundField } from '../SearchField';
+import TextField from '../TextField';
+
+/** Each search reads the whole page, so it waits for a pause in the typing. */
+const TYPING_PAUSE_MS = 120;
+
+interface FindBarProps {
+    page: Page;
+}
+
+const FindBar = ({ page }: FindBarProps) => {
+    const { t } = useTranslation();
+    const { find, closeFind } = page.content;
+    const [query, setQuery] = useState('');
+    const found = useStore(page.state, state => state.found);
+    const none = !found?.total;
+
+    useEffect(() => {
+        const timer = setTimeout(() => find({ query }), TYPING_PAUSE_MS);
+        return () => clearTimeout(timer);
+    }, [find, query]);
+
+    return (
+        <Bar>
+            <Field>
+                <TextField
+                    testID="find-input"
+                    label={t('menu.find')}
+                    placeholder={t('menu.find')}
+                    value={query}
+                    maxLength={200}
+                    autoFocus
+                    returnKeyType="search"
+                    submitBehavior="submit"
+                    onChangeText={setQuery}
+                    onSubmitEditing={() => find({ step: 1 })}
+                />
+                {query !== '' && (
+                    <Label size="small" ink="muted" aria-live="polite" testID="find-count">
+                        {t('find.count', { index: found?.index, total: found?.total })}
+                    </Label>
+                )}
+            </Field>
+            <IconButton icon="up" label={t('find.previous')} disabled={none} onPress={() => find({ step: -1 })} />
+            <IconButton icon="down" label={t('find.next')} disabled={none} onPress={() => find({ step: 1 })} />
+            <IconButton icon="close" label={t('common.close')} onPress={closeFind} />
+        </Bar>
+    );
+};
+
+const Bar = styled(Line)`
+    gap: 0;
+    padding-vertical: ${gap.xs}px;
+    padding-start: ${gap.sm}px;
+`;
+
+const Field = styled(RoundField)`
+    padding-end: ${gap.md}px;
+`;
+
+export default FindBar;

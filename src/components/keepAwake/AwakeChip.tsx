@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import type { IconName } from '../../assets/icons';
+import { useServices } from '../../context/ServicesContext';
+import { useAwakeLabel } from '../../hooks/useKeepAwake';
+import { useStore } from '../../hooks/useStore';
+import type { AwakeLabel } from '../../keepAwake/wording';
+import { gap, radius } from '../../theme';
+import { leftToRight } from '../../utils/text';
+import Glyph from '../Glyph';
+import Label from '../Label';
+import { bordered, inLine } from '../layout';
+import Tappable from '../Tappable';
+
+type Fill = 'card' | 'good' | 'alert';
+
+const LOOKS: Record<AwakeLabel, [IconName, Fill]> = {
+    off: ['off', 'card'],
+    reading: ['reading', 'good'],
+    viewing: ['viewing', 'good'],
+    presentation: ['presentation', 'good'],
+    pausedBattery: ['battery', 'alert'],
+    pausedThermal: ['heat', 'alert'],
+    expired: ['expired', 'alert'],
+    refused: ['warning', 'alert'],
+};
+
+/** Minutes, and seconds in the last one. */
+const roundUp = (seconds: number | null) => (seconds !== null && seconds > 60 ? Math.ceil(seconds / 60) * 60 : seconds);
+
+interface AwakeChipProps {
+    testID?: string;
+}
+
+const AwakeChip = ({ testID = 'awake-chip' }: AwakeChipProps) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const [label, state] = useAwakeLabel();
+    const seconds = useStore(useServices().keepAwake.secondsLeft, roundUp);
+    const [icon, fill] = LOOKS[label];
+    const ink = fill === 'card' ? 'text' : 'onFill';
+    const time =
+        seconds &&
+        (seconds < 60 ? t('common.seconds', { value: seconds }) : t('common.minutes', { value: seconds / 60 }));
+
+    return (
+        <Chip
+            $fill={fill}
+            testID={testID}
+            aria-label={t('awake.spoken', { state })}
+            // As a hint, the time is read on request and its ticks are not announced.
+            accessibilityHint={time ? t('awake.timeLeft', { time }) : undefined}
+            onPress={() => navigation.navigate('KeepAwake')}>
+            <Glyph name={icon} size={20} ink={ink} />
+            <Words aria-hidden>
+                <Label strong ink={ink} size={fill === 'alert' ? 'small' : 'body'} maxFontSizeMultiplier={1.3}>
+                    {state}
+                </Label>
+                {time ? (
+                    <Label size="small" ink={ink} maxFontSizeMultiplier={1.3}>
+                        {leftToRight(time)}
+                    </Label>
+                ) : null}
+            </Words>
+        </Chip>
+    );
+};
+
+const Chip = styled(Tappable)<{ $fill: Fill }>`
+    ${bordered}
+    ${inLine}
+    max-width: 55%;
+    gap: 6px;
+    padding: ${gap.xs}px ${gap.md}px;
+    border-radius: ${radius.large}px;
+    background-color: ${({ theme, $fill }) => theme.colors[$fill]};
+`;
+
+const Words = styled(View)`
+    flex-shrink: 1;
+`;
+
+export default AwakeChip;

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { useStore } from '../../hooks/useStore';
+import { clockText } from '../../keepAwake/wording';
+import { leftToRight } from '../../utils/text';
+import Label from '../Label';
+
+/** The time left, to the second. The timer ticks that often only while this shows. */
+const Countdown = () => {
+    const { t } = useTranslation();
+    const { keepAwake } = useServices();
+    const seconds = useStore(keepAwake.secondsLeft);
+    useEffect(() => keepAwake.countExactly(), [keepAwake]);
+
+    return (
+        seconds !== null && (
+            <Label strong testID="countdown">
+                {t('awake.timeLeft', { time: leftToRight(clockText(seconds)) })}
+            </Label>
+        )
+    );
+};
+
+export default Countdown;

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { SECOND } from '../../constants/limits';
+import { useServices } from '../../context/ServicesContext';
+import { gap } from '../../theme';
+import Button from '../Button';
+import Label from '../Label';
+import { Line, Padded, raised } from '../layout';
+
+const SHOWN_MS = 12 * SECOND;
+
+/** Suggests immersive mode the first time that it is mounted, and never again. Ignored, it goes by itself. */
+const ImmersiveOffer = () => {
+    const { t } = useTranslation();
+    const { browser, saved, changeSettings } = useServices();
+    const [shown, setShown] = useState(() => !saved.settings.get().immersiveSuggested);
+
+    useEffect(() => {
+        if (shown) {
+            changeSettings({ immersiveSuggested: true });
+            const timer = setTimeout(() => setShown(false), SHOWN_MS);
+            return () => clearTimeout(timer);
+        }
+    }, [shown, changeSettings]);
+
+    return (
+        shown && (
+            <Card testID="immersive-offer">
+                <Label aria-live="polite">{t('awake.suggestImmersive')}</Label>
+                <Answers>
+                    <Button label={t('awake.notNow')} onPress={() => setShown(false)} />
+                    <Button label={t('menu.fullscreen')} fill="accent" onPress={() => browser.setImmersive(true)} />
+                </Answers>
+            </Card>
+        )
+    );
+};
+
+const Card = styled(Padded)`
+    ${raised}
+    background-color: ${({ theme }) => theme.colors.background};
+    position: absolute;
+    bottom: ${gap.lg}px;
+    align-self: center;
+    max-width: 92%;
+`;
+
+const Answers = styled(Line)`
+    flex-wrap: wrap;
+    justify-content: flex-end;
+`;
+
+export default ImmersiveOffer;

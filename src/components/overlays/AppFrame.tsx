@@ -1,0 +1,51 @@
+import { NavigationBar } from '@zoontek/react-native-navigation-bar';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import styled, { ThemeProvider as PaletteProvider } from 'styled-components/native';
+import { useServices } from '../../context/ServicesContext';
+import { useAnnouncements } from '../../hooks/useAnnouncements';
+import { useDirection } from '../../hooks/useDirection';
+import { useSetting } from '../../hooks/useSetting';
+import { useStore } from '../../hooks/useStore';
+import { DARK, LIGHT } from '../../theme';
+import { Fill } from '../layout';
+import ConfirmDialog from './ConfirmDialog';
+import Toast from './Toast';
+
+interface AppFrameProps {
+    children: ReactNode;
+}
+
+/** What surrounds every screen: colours, direction, room for the keyboard, the dialog and the toast. */
+const AppFrame = ({ children }: AppFrameProps) => {
+    const [dark] = useSetting('darkInterface');
+    const direction = useDirection();
+    const question = useStore(useServices().prompts.question);
+    const barStyle = dark ? 'light-content' : 'dark-content';
+    useAnnouncements();
+
+    return (
+        <PaletteProvider theme={dark ? DARK : LIGHT}>
+            <StatusBar barStyle={barStyle} />
+            <NavigationBar barStyle={barStyle} />
+            {/* Edge to edge, Android no longer resizes the window for the keyboard. */}
+            <Ground behavior="padding" style={{ direction }}>
+                <SafeAreaProvider>
+                    <Fill collapsable={false} aria-hidden={question !== null}>
+                        {children}
+                    </Fill>
+                    {question && <ConfirmDialog question={question} />}
+                    <Toast />
+                </SafeAreaProvider>
+            </Ground>
+        </PaletteProvider>
+    );
+};
+
+const Ground = styled(KeyboardAvoidingView)`
+    flex: 1;
+    background-color: ${({ theme }) => theme.colors.background};
+`;
+
+export default AppFrame;

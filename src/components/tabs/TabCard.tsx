@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import styled from 'styled-components/native';
+import { useServices } from '../../context/ServicesContext';
+import { useLeave } from '../../hooks/useLeave';
+import { gap } from '../../theme';
+import type { Tab } from '../../types/data';
+import { displayUrl } from '../../utils/url';
+import Glyph from '../Glyph';
+import IconButton from '../IconButton';
+import Label from '../Label';
+import { raised } from '../layout';
+import Tappable from '../Tappable';
+import SwipeAway from './SwipeAway';
+
+interface TabCardProps {
+    tab: Tab;
+    active: boolean;
+}
+
+const TabCard = ({ tab, active }: TabCardProps) => {
+    const { t } = useTranslation();
+    const { browser } = useServices();
+    const { toBrowser } = useLeave();
+    const name = tab.title || (tab.url ? displayUrl(tab.url) : t('menu.newTab'));
+    const close = () => browser.close([tab.id]);
+
+    return (
+        <Cell>
+            <SwipeAway onSwiped={close}>
+                <Card
+                    testID="tab-card"
+                    aria-selected={active}
+                    $active={active}
+                    onPress={() => toBrowser(() => browser.select(tab.id))}>
+                    {tab.faviconUri ? (
+                        <SiteIcon source={{ uri: tab.faviconUri }} testID="site-icon" />
+                    ) : (
+                        <Glyph name={tab.incognito ? 'incognito' : 'globe'} size={24} ink="muted" />
+                    )}
+                    <Label strong numberOfLines={2}>
+                        {name}
+                    </Label>
+                    {tab.title !== '' && (
+                        <Label size="small" ink="muted" numberOfLines={1}>
+                            {displayUrl(tab.url)}
+                        </Label>
+                    )}
+                </Card>
+                <Corner pointerEvents="box-none">
+                    <IconButton icon="close" label={t('tabs.closeTab', { name })} testID="tab-close" onPress={close} />
+                </Corner>
+            </SwipeAway>
+        </Cell>
+    );
+};
+
+const Cell = styled(View)`
+    width: 50%;
+    padding: 6px;
+`;
+
+const Card = styled(Tappable)<{ $active: boolean }>`
+    ${raised}
+    border: 2px solid ${({ theme, $active }) => ($active ? theme.colors.accent : theme.colors.border)};
+    min-height: 128px;
+    padding: ${gap.md}px;
+    gap: 6px;
+`;
+
+const SiteIcon = styled(Image)`
+    width: 24px;
+    height: 24px;
+`;
+
+/** Raised with the card, which Android would otherwise draw over it. */
+const Corner = styled(View)`
+    position: absolute;
+    top: 0;
+    align-self: flex-end;
+    elevation: 3;
+`;
+
+export default memo(TabCard);

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { useActivePage } from '../../hooks/useTab';
+import type { Tab } from '../../types/data';
+import TabCard from './TabCard';
+
+interface TabGridProps {
+    tabs: Tab[];
+}
+
+const TabGrid = ({ tabs }: TabGridProps) => {
+    const activeId = useActivePage()?.id;
+    return (
+        <Grid>
+            {tabs.map(tab => (
+                <TabCard key={tab.id} tab={tab} active={tab.id === activeId} />
+            ))}
+        </Grid>
+    );
+};
+
+const Grid = styled(View)`
+    flex-direction: row;
+    flex-wrap: wrap;
+    padding: 6px;
+`;
+
+export default TabGrid;

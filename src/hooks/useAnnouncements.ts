@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../context/ServicesContext';
+import { labelOf } from '../keepAwake/wording';
+import { onChange } from '../utils/store';
+
+/** Tells TalkBack about toasts, refreshes and changes of keep-awake's state, but never the countdown's ticks. */
+export const useAnnouncements = (): void => {
+    const { keepAwake, prompts, translator } = useServices();
+    useEffect(() => {
+        const { t } = translator;
+        const say = (words: string | null) => words && AccessibilityInfo.announceForAccessibility(words);
+        const stops = [
+            onChange(keepAwake.status, labelOf, label => say(t('awake.spoken', { state: t(`awake.${label}`) }))),
+            onChange(prompts.toast, notice => notice && t(`notice.${notice}`), say),
+            onChange(
+                prompts.spoken,
+                spoken => spoken,
+                spoken => say(spoken && t(`browser.${spoken.key}`)),
+            ),
+        ];
+        return () => stops.forEach(stop => stop());
+    }, [keepAwake, prompts, translator]);
+};

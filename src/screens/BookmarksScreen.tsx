@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import IconButton from '../components/IconButton';
+import LinkCard from '../components/LinkCard';
+import { cardList } from '../components/list';
+import Message from '../components/Message';
+import TitledScreen from '../components/TitledScreen';
+import { useServices } from '../context/ServicesContext';
+import { useLeave } from '../hooks/useLeave';
+import { useStore } from '../hooks/useStore';
+import type { Bookmark } from '../types/data';
+import { forgetUrl } from '../utils/bookmarks';
+import { displayUrl } from '../utils/url';
+
+const BookmarksScreen = () => {
+    const { t } = useTranslation();
+    const { navigate } = useNavigation();
+    const { browser, saved, prompts } = useServices();
+    const { toBrowser } = useLeave();
+    const bookmarks = useStore(saved.bookmarks);
+
+    const renderCard = (bookmark: Bookmark) => {
+        const { url, title: name } = bookmark;
+        const remove = () => prompts.confirm('deleteBookmark', () => forgetUrl(saved.bookmarks, url), { name });
+        return (
+            <LinkCard label={name} hint={displayUrl(url)} onPress={() => toBrowser(() => browser.go(url))}>
+                <IconButton
+                    icon="edit"
+                    label={t('bookmarks.editItem', { name })}
+                    onPress={() => navigate('EditBookmark', { bookmark })}
+                />
+                <IconButton icon="remove" label={t('common.deleteItem', { name })} onPress={remove} />
+            </LinkCard>
+        );
+    };
+
+    return (
+        <TitledScreen title={t('bookmarks.title')}>
+            <FlatList
+                {...cardList}
+                data={bookmarks}
+                keyExtractor={bookmark => bookmark.url}
+                renderItem={({ item }) => renderCard(item)}
+                ListEmptyComponent={<Message icon="bookmark" title={t('bookmarks.empty')} />}
+            />
+        </TitledScreen>
+    );
+};
+
+export default BookmarksScreen;

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DATA_KINDS, type DataKind } from '../browser/clearData';
+import Button from '../components/Button';
+import { Padded, Scroll } from '../components/layout';
+import OptionRow from '../components/OptionRow';
+import Section from '../components/Section';
+import TitledScreen from '../components/TitledScreen';
+import { useServices } from '../context/ServicesContext';
+
+const LABELS = {
+    history: 'history.title',
+    siteData: 'clear.siteData',
+    cache: 'clear.cache',
+    tabs: 'tabs.title',
+    bookmarks: 'bookmarks.title',
+} as const;
+
+const ClearDataScreen = () => {
+    const { t } = useTranslation();
+    const { prompts, clearData } = useServices();
+    const [kinds, setKinds] = useState<DataKind[]>(['history', 'siteData', 'cache']);
+    const [busy, setBusy] = useState(false);
+
+    const toggle = (kind: DataKind) =>
+        setKinds(kinds.includes(kind) ? kinds.filter(other => other !== kind) : [...kinds, kind]);
+    const clear = async () => {
+        setBusy(true);
+        prompts.tell((await clearData(kinds)) ? 'cleared' : 'clearFailed');
+        setBusy(false);
+    };
+
+    return (
+        <TitledScreen title={t('clear.title')}>
+            <Scroll>
+                <Section>
+                    {DATA_KINDS.map(kind => (
+                        <OptionRow
+                            key={kind}
+                            role="checkbox"
+                            testID={`clear-${kind}`}
+                            label={t(LABELS[kind])}
+                            hint={kind === 'siteData' ? t('clear.siteDataHint') : undefined}
+                            checked={kinds.includes(kind)}
+                            onPress={() => toggle(kind)}
+                        />
+                    ))}
+                </Section>
+                <Padded>
+                    <Button
+                        label={t('clear.action')}
+                        fill="alert"
+                        disabled={busy || kinds.length === 0}
+                        onPress={() => prompts.confirm('clear', clear)}
+                    />
+                </Padded>
+            </Scroll>
+        </TitledScreen>
+    );
+};
+
+export default ClearDataScreen;

@@ -1,0 +1,65 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+import DayHeading from '../components/history/DayHeading';
+import IconButton from '../components/IconButton';
+import { Line, Padded } from '../components/layout';
+import LinkCard from '../components/LinkCard';
+import { cardList } from '../components/list';
+import Message from '../components/Message';
+import SearchField from '../components/SearchField';
+import TitledScreen from '../components/TitledScreen';
+import { useServices } from '../context/ServicesContext';
+import { useLeave } from '../hooks/useLeave';
+import { useStore } from '../hooks/useStore';
+import type { HistoryEntry } from '../types/data';
+import { forgetUrl } from '../utils/bookmarks';
+import { groupByDay } from '../utils/history';
+import { createMatcher } from '../utils/suggestions';
+import { displayUrl } from '../utils/url';
+
+const HistoryScreen = () => {
+    const { t } = useTranslation();
+    const { browser, saved } = useServices();
+    const { toBrowser } = useLeave();
+    const history = useStore(saved.history);
+    const [text, setText] = useState('');
+    const query = useDeferredValue(text);
+    const match = useMemo(() => createMatcher(history), [history]);
+    const days = useMemo(() => groupByDay(query ? match(query) : history), [history, match, query]);
+
+    const renderCard = ({ url, title }: HistoryEntry) => {
+        const name = title || displayUrl(url);
+        return (
+            <LinkCard label={name} hint={displayUrl(url)} onPress={() => toBrowser(() => browser.go(url))}>
+                <IconButton
+                    icon="remove"
+                    label={t('common.deleteItem', { name })}
+                    onPress={() => forgetUrl(saved.history, url)}
+                />
+            </LinkCard>
+        );
+    };
+
+    return (
+        <TitledScreen title={t('history.title')}>
+            <Padded>
+                <Line>
+                    <SearchField label={t('history.search')} value={text} onChangeText={setText} />
+                </Line>
+            </Padded>
+            <SectionList
+                {...cardList}
+                sections={days}
+                keyExtractor={entry => entry.url}
+                renderItem={({ item }) => renderCard(item)}
+                renderSectionHeader={({ section }) => <DayHeading start={section.start} />}
+                ListEmptyComponent={
+                    <Message icon="history" title={t(history.length > 0 ? 'history.noMatch' : 'history.empty')} />
+                }
+            />
+        </TitledScreen>
+    );
+};
+
+export default HistoryScreen;
