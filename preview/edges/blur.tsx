@@ -1,0 +1,1 @@
+export const BlurView = () => <div className="blur" />;

@@ -1,0 +1,40 @@
+// Stands in for src/native/device.ts: scripted signals, a real screen wake lock, and brightness as a veil.
+import { windowBrightness } from '../../src/keepAwake/rules';
+import { AWAKE_DEFAULTS } from '../../src/types/data';
+import { systemClock } from '../../src/utils/alarm';
+import { follow } from '../../src/utils/store';
+import { ScriptedDevice } from './scriptedDevice';
+import { SkippingClock } from './skippingClock';
+
+export const clock = new SkippingClock(systemClock);
+export const device = new ScriptedDevice();
+
+/** Keeps the darkest veil readable, as a real screen at its lowest is. */
+const MAX_VEIL = 0.7;
+
+device.tile.set(AWAKE_DEFAULTS.find(choice => choice === localStorage.getItem('tile')) ?? 'off');
+device.tile.subscribe(() => localStorage.setItem('tile', device.tile.get()));
+
+let lock: Promise<WakeLockSentinel | null> = Promise.resolve(null);
+const renewLock = () => {
+    lock = lock.then(async old => {
+        await old?.release();
+        // Chromium refuses while the window is hidden; the lock is asked for again when it shows.
+        return device.screen.get().held ? navigator.wakeLock.request().catch(() => null) : null;
+    });
+};
+follow(device.screen, screen => screen.held, renewLock);
+document.addEventListener('visibilitychange', renewLock);
+
+const drawVeil = () => {
+    const { systemBrightness } = device.readings.get();
+    const level = windowBrightness(device.screen.get().brightness, systemBrightness);
+    const opacity = level === null ? 0 : (1 - level / (systemBrightness ?? 1)) * MAX_VEIL;
+    document.getElementById('veil')!.style.opacity = String(opacity);
+};
+device.screen.subscribe(drawVeil);
+device.readings.subscribe(drawVeil);
+
+for (const type of ['pointerdown', 'keydown']) {
+    document.getElementById('phone')!.addEventListener(type, device.touch, true);
+}

@@ -1,0 +1,80 @@
+// Runs inside each page of the preview, and reports what Android's web view would see by itself.
+import { isTopFrame, observe } from '../../../src/pageScripts/inPage/shared';
+import type { PageEvent } from '../../../src/types/pageView';
+
+export type Relayed =
+    | Extract<PageEvent, { type: 'message' | 'title' | 'icon' | 'external' | 'fullscreen' }>
+    | { type: 'finger'; phase: 'down' | 'move' | 'up' | 'cancel'; y: number }
+    | { type: 'input' };
+
+export const RELAY_PREFIX = 'keep-awake-relay:';
+
+const relay = (event: Relayed): void => globalThis.console.debug(RELAY_PREFIX + JSON.stringify(event));
+
+const watchFingers = (): void => {
+    let stops: (() => void)[] = [];
+    const report = (phase: 'down' | 'move' | 'up' | 'cancel') => (event: TouchEvent) =>
+        event.isTrusted &&
+        relay({
+            type: 'finger',
+            phase: event.touches.length > 1 ? 'cancel' : phase,
+            y: event.changedTouches[0].screenY,
+        });
+    observe('touchstart', event => {
+        const [target] = event.composedPath();
+        report('down')(event);
+        stops.forEach(stop => stop());
+        stops = [
+            observe('touchmove', report('move'), target),
+            observe('touchend', report('up'), target),
+            observe('touchcancel', report('cancel'), target),
+        ];
+    });
+};
+
+const watchTitle = (): void => {
+    let title = '';
+    const check = () => document.title !== title && relay({ type: 'title', title: (title = document.title) });
+    new MutationObserver(check).observe(document.head ?? document, {
+        subtree: true,
+        childList: true,
+        characterData: true,
+    });
+    check();
+};
+
+const readIcon = async (): Promise<void> => {
+    const image = Object.assign(new Image(), {
+        src: document.querySelector<HTMLLinkElement>('link[rel~=icon]')?.href ?? '/favicon.ico',
+    });
+    await image.decode();
+    const canvas = Object.assign(document.createElement('canvas'), { width: 32, height: 32 });
+    canvas.getContext('2d')?.drawImage(image, 0, 0, 32, 32);
+    relay({ type: 'icon', uri: canvas.toDataURL() });
+};
+
+/** Desktop Chromium would hand these straight to another program. */
+const stopAppLinks = (): void =>
+    navigation.addEventListener('navigate', event => {
+        const { url } = event.destination;
+        if (!/^(https?|about|blob|data):/.test(url)) {
+            event.preventDefault();
+            relay({ type: 'external', url, gesture: navigator.userActivation.isActive });
+        }
+    });
+
+export default (): void => {
+    const postMessage = (data: string) => relay({ type: 'message', data, mainFrame: isTopFrame() });
+    Object.assign(globalThis, { KeepAwakeBridge: { postMessage } });
+    observe('pointerdown', () => relay({ type: 'input' }));
+    observe('keydown', () => relay({ type: 'input' }));
+    stopAppLinks();
+    if (isTopFrame()) {
+        watchFingers();
+        observe('DOMContentLoaded', watchTitle);
+        document.addEventListener('fullscreenchange', () =>
+            relay({ type: 'fullscreen', on: document.fullscreenElement !== null }),
+        );
+        addEventListener('load', () => readIcon().catch(() => {}));
+    }
+};

@@ -1,0 +1,44 @@
+import { createRoot } from 'react-dom/client';
+import App from '../App';
+import { clock, device } from './edges/device';
+import { asked, pressBack, sendLink } from './edges/phone';
+import type { Readings } from './edges/scriptedDevice';
+import { showPanel } from './panel';
+
+const mount = () => {
+    const next = createRoot(document.getElementById('root')!);
+    next.render(<App />);
+    return next;
+};
+let root = mount();
+
+// Android takes a keyboard's Escape as Back.
+addEventListener('keydown', event => event.key === 'Escape' && pressBack(), true);
+
+const previewDevice = {
+    set: (readings: Partial<Readings>) => device.set(readings),
+    advance: (ms: number) => clock.advance(ms),
+    tapTile: device.tapTile,
+    read: () => ({ held: device.screen.get().held, brightness: device.screen.get().brightness }),
+    /** Everything else that the app has asked of the phone. */
+    inspect: () => ({
+        ...asked,
+        ...device.screen.get(),
+        calls: device.calls,
+        watched: device.watched,
+        tile: device.tile.get(),
+        timers: clock.pending,
+        wakeUps: clock.wakeUps,
+    }),
+    pressBack,
+    sendLink,
+    showPanel,
+    /** The React tree goes and comes back, while the process lives on. */
+    recreateActivity: () => {
+        root.unmount();
+        root = mount();
+    },
+};
+Object.assign(window, { previewDevice });
+
+export type PreviewDevice = typeof previewDevice;
