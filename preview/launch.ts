@@ -17,6 +17,7 @@ export interface PreviewOptions {
     profileDir?: string;
     /** More flags for Chromium. */
     args?: string[];
+    env?: NodeJS.ProcessEnv;
 }
 
 export interface Preview {
@@ -58,12 +59,14 @@ const openWindow = async (context: BrowserContext, origin: string): Promise<Page
     ]);
     await starter.close();
     await resizeWindow(page, PHONE);
+    const pageCdp = await context.newCDPSession(page);
+    await page.exposeFunction('resetPinchZoom', () => pageCdp.send('Emulation.resetPageScaleFactor'));
     await page.getByTestId('address-input').waitFor();
     return page;
 };
 
 /** Opens the app in Chromium, and resolves once the Browser screen shows. */
-export const launchPreview = async ({ headless, profileDir, args = [] }: PreviewOptions): Promise<Preview> => {
+export const launchPreview = async ({ headless, profileDir, args = [], env }: PreviewOptions): Promise<Preview> => {
     const executablePath = findChromium();
     const folder = profileDir ?? mkdtempSync(join(tmpdir(), 'keep-awake-'));
     mkdirSync(folder, { recursive: true });
@@ -85,6 +88,7 @@ export const launchPreview = async ({ headless, profileDir, args = [] }: Preview
         context = await chromium.launchPersistentContext(folder, {
             executablePath,
             headless,
+            env,
             viewport: null,
             args: [
                 '--enable-features=IsolatedWebApps,IsolatedWebAppDevMode,ControlledFrame,OverlayScrollbar',

@@ -22,18 +22,18 @@ export async function eventually(check, deadline = Date.now() + 15_000) {
 }
 
 /** Every name under .test is this machine, and no other name resolves, so no test can reach the network. */
-const LOOPBACK_ONLY =
-    '--host-resolver-rules=MAP *.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
+const LOOPBACK_ONLY = ['MAP *.test 127.0.0.1', 'MAP * ~NOTFOUND', 'EXCLUDE 127.0.0.1', 'EXCLUDE localhost'];
 
 /** The app in the preview, driven as a user would. */
 export class App {
     errors = [];
 
-    static async launch({ args = [], ...options } = {}) {
+    static async launch({ args = [], hosts = [], ...options } = {}) {
         const app = new App();
+        const resolver = `--host-resolver-rules=${[...hosts, ...LOOPBACK_ONLY].join()}`;
         Object.assign(
             app,
-            await launchPreview({ headless: true, args: [LOOPBACK_ONLY, '--no-proxy-server', ...args], ...options }),
+            await launchPreview({ headless: true, args: [resolver, '--no-proxy-server', ...args], ...options }),
         );
         app.page.setDefaultTimeout(15_000);
         app.page.on('pageerror', error => app.errors.push(error.stack));

@@ -35,7 +35,7 @@ export async function serve(routes = {}, create = createServer) {
         port,
         routes,
         requests,
-        url: (path, host = '127.0.0.1') => `http://${host}:${port}${path}`,
+        url: (path, host = '127.0.0.1') => `${create === createServer ? 'http' : 'https'}://${host}:${port}${path}`,
         hits: path => requests.filter(request => request.path === path),
         close() {
             server.close();
@@ -52,3 +52,13 @@ export function useServer(routes, create) {
     afterAll(() => server.close());
     return server;
 }
+
+export const redirect =
+    (location, status = 302) =>
+    (_request, response) =>
+        response.writeHead(status, { location: typeof location === 'function' ? location() : location }).end();
+
+export const setCookie = cookie => (_request, response) =>
+    response.writeHead(200, { 'set-cookie': `${cookie}; Max-Age=9999` }).end(HEAD);
+
+export const TALL = '<div style="height:5000px"></div>';

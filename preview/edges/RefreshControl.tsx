@@ -36,7 +36,7 @@ const RefreshControl = (props: RefreshControlProps) => {
     const onTouch = ({ type, touches, currentTarget }: TouchEvent) => {
         const y = touches[0]?.clientY;
         if (type === 'touchstart') {
-            const atTop = currentTarget.querySelector('div > div')?.scrollTop === 0;
+            const atTop = !currentTarget.querySelector('.web-view') && currentTarget.firstElementChild?.scrollTop === 0;
             ownTouch.current = atTop && touches.length === 1 ? { from: y, to: y } : null;
         } else if (ownTouch.current) {
             ownTouch.current.to = y ?? ownTouch.current.to;

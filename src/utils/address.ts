@@ -88,8 +88,13 @@ export const resolveAddress = (text: string, searchTemplate: string): Address =>
 };
 
 /** Apps share "Title https://…". The link in it is what the user means. */
-export const linkInSharedText = (text: string): string =>
-    /\s/.test(text.trim()) ? (/https?:\/\/[^\s<>"]*[^\s<>".,;:!?]/i.exec(text)?.[0] ?? text) : text;
+export const linkInSharedText = (text: string): string => {
+    const link = /\s/.test(text.trim()) && /https?:\/\/[^\s<>"]*[^\s<>".,;:!?]/i.exec(text)?.[0];
+    if (!link) {
+        return text;
+    }
+    return link.includes('(') ? link : link.replace(/\)$/, '');
+};
 
 /** A field that must hold a web address: a bookmark or the home page. Issues carry an AddressFault. */
 export const WebAddressField = v.pipe(

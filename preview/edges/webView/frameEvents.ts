@@ -2,6 +2,7 @@ import type { PageCommand, PageEvent } from '../../../src/types/pageView';
 import { hostOf } from '../../../src/utils/url';
 import { device } from '../device';
 import { type ControlledFrame, type FrameEvent, listen } from './controlledFrame';
+import { endPinchZoom } from './pinchZoom';
 import { PullFeed } from './pullFeed';
 import { RELAY_PREFIX, type Relayed } from './relay';
 
@@ -114,6 +115,7 @@ export class FrameEvents {
         if (fresh) {
             this.next = null;
             this.reloading = false;
+            endPinchZoom();
             this.emit({ type: 'start', url });
         }
         this.emit(

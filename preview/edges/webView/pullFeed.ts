@@ -1,4 +1,5 @@
 import type { Drag } from '../RefreshControl';
+import { isPinchZoomed } from './pinchZoom';
 import type { Relayed } from './relay';
 
 /** Feeds the finger to the refresh control around `view`, only while the page's script says yes. */
@@ -23,7 +24,7 @@ export class PullFeed {
             this.feed({ phase, distance });
         } else {
             this.end(phase === 'up' ? 'release' : 'cancel', distance);
-            this.from = phase === 'down' ? y : null;
+            this.from = phase === 'down' && !isPinchZoomed() ? y : null;
         }
     }
 

@@ -69,8 +69,8 @@ export default (): void => {
     observe('pointerdown', () => relay({ type: 'input' }));
     observe('keydown', () => relay({ type: 'input' }));
     stopAppLinks();
+    watchFingers();
     if (isTopFrame()) {
-        watchFingers();
         observe('DOMContentLoaded', watchTitle);
         document.addEventListener('fullscreenchange', () =>
             relay({ type: 'fullscreen', on: document.fullscreenElement !== null }),

@@ -1,8 +1,10 @@
 import type { PageMessage, PullAnswer } from '../../types/pageMessages';
 
-/** Put into every frame by the web view. */
-declare const KeepAwakeBridge: { postMessage(data: string): void };
+/** The web view puts one into every frame. */
+const bridgeOf = (frame: Window) =>
+    (frame as unknown as { KeepAwakeBridge: { postMessage(data: string): void } }).KeepAwakeBridge;
 
-export const answer = (word: PullAnswer): void => KeepAwakeBridge.postMessage(word);
+/** Only the top frame's answer counts, so a frame of the same origin speaks through it. */
+export const answer = (word: PullAnswer): void => bridgeOf(top!).postMessage(word);
 
-export const tell = (message: PageMessage): void => KeepAwakeBridge.postMessage(JSON.stringify(message));
+export const tell = (message: PageMessage): void => bridgeOf(window).postMessage(JSON.stringify(message));

@@ -1,6 +1,6 @@
 import { answer } from './bridge';
 import { hasSelection, pageClaims } from './pullRules';
-import { isTopFrame, observe, perDocument } from './shared';
+import { observe, perDocument, seesTop } from './shared';
 
 /** A finger has no direction until it has moved this far. Distances are in dp, whatever the page's zoom. */
 const SLOP = 10;
@@ -20,11 +20,14 @@ interface Drag {
     verdict: 'open' | 'yes' | 'no';
 }
 
+const timeOf = (event: Event): number => Date.now() - (performance.now() - event.timeStamp);
+
 /** Watches each touch and says whether it may pull. The answer is no until it says yes, and a no is final. */
 const watchTouches = (): true => {
     let drag: Drag | undefined;
     let stops: (() => void)[] = [];
-    let scrolledAt = -Infinity;
+    // Shared by the page's frames, and on the wall clock since each frame has its own timeline.
+    const scrolled = perDocument('scrolled', () => ({ at: 0 }), top!.document);
     let tappedAt = -Infinity;
 
     const refuse = (refused = drag) => {
@@ -54,7 +57,7 @@ const watchTouches = (): true => {
         current.moved ||= first;
         current.deepest = Math.max(current.deepest, down);
         const astray = current.moved && (down <= across || current.deepest - down > PUSH_BACK);
-        if (astray || (first && hasSelection())) {
+        if (astray || (first && hasSelection(window))) {
             refuse(current);
         } else if (current.verdict !== 'no') {
             judge(current, event, current.moved);
@@ -69,7 +72,7 @@ const watchTouches = (): true => {
 
     const onScroll = (scroller: EventTarget) => (event: Event) => {
         if (event.target === scroller) {
-            scrolledAt = event.timeStamp;
+            scrolled.at = timeOf(event);
         }
     };
 
@@ -84,7 +87,10 @@ const watchTouches = (): true => {
             event.timeStamp - tappedAt < DOUBLE_TAP_MS &&
             Math.hypot(x - drag.x, y - drag.y) < DOUBLE_TAP_REACH;
         const refused =
-            event.touches.length > 1 || doubleTap || event.timeStamp - scrolledAt < SCROLL_REST_MS || pageClaims(path);
+            event.touches.length > 1 ||
+            doubleTap ||
+            timeOf(event) - scrolled.at < SCROLL_REST_MS ||
+            pageClaims(window, path);
 
         refuse();
         const current: Drag = { x, y, deepest: 0, moved: false, verdict: refused ? 'no' : 'open' };
@@ -116,7 +122,7 @@ const watchTouches = (): true => {
 };
 
 export default (): void => {
-    if (isTopFrame()) {
+    if (seesTop()) {
         perDocument('pull', watchTouches);
     }
 };

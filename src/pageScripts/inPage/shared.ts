@@ -1,11 +1,15 @@
 /** State that outlives one run of a script and ends with the document. `create` runs once per document. */
-export const perDocument = <T>(name: string, create: () => T): T => {
-    const holder = document as unknown as Record<symbol, T | undefined>;
+export const perDocument = <T>(name: string, create: () => T, owner = document): T => {
+    const holder = owner as unknown as Record<symbol, T | undefined>;
     const key = Symbol.for(`keepAwake.${name}`);
     return (holder[key] ??= create());
 };
 
 export const isTopFrame = (): boolean => window === window.top;
+
+/** True in the top frame, and in a frame that has its origin and only such frames around it. */
+export const seesTop = (frame: Window = window): boolean =>
+    frame === frame.top || (frame.frameElement !== null && seesTop(frame.parent));
 
 /** Listens ahead of the page's own handlers, and never holds up scrolling. */
 export const observe = <K extends keyof WindowEventMap>(

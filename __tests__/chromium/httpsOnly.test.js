@@ -1,0 +1,116 @@
+import { eventually, overHttp, quiet, useApp } from '../support/app';
+import { redirect, serve, useServer } from '../support/server';
+import { makeCertificate } from '../support/tls';
+
+const certificate = makeCertificate();
+const plain = useServer({ '/': '<title>Plain</title>', '/next': '', '/post': '' });
+const secure = useServer({ '/': '<title>Secure</title>' }, certificate.create);
+const forged = useServer({ '/': '' }, makeCertificate().create);
+const app = useApp({}, { args: [certificate.trust] });
+
+const asHttp = url => url.replace('https:', 'http:');
+const interstitial = () => app.sees('No secure connection');
+
+async function openSecure(html) {
+    secure.routes['/start'] = html;
+    await app.open(secure.url('/start', 'start.test'));
+}
+
+test('a typed HTTP address and an HTTP link are upgraded', async () => {
+    await app.enter(asHttp(secure.url('/')));
+    await app.at(secure.url('/'));
+    await openSecure(`<a href="${asHttp(secure.url('/'))}">Link</a>`);
+    await app.tapInPage('a');
+    await app.at(secure.url('/'));
+    await app.role('img', 'Secure connection').waitFor();
+});
+
+test.each([
+    ['a link', () => `<a href="${plain.url('/')}">Go</a>`],
+    ['a redirect', () => '<a href="/away">Go</a>'],
+    ['a script', () => `<a onclick="location='${plain.url('/')}'">Go</a>`],
+])('%s to an HTTP-only site sends nothing, and Go back returns', async (_name, html) => {
+    secure.routes['/away'] = redirect(plain.url('/'));
+    await openSecure(html());
+    await app.tapInPage('a');
+    await interstitial();
+    await quiet();
+    await app.press('Go back');
+    await app.at(secure.url('/start', 'start.test'));
+    expect(plain.requests).toEqual([]);
+});
+
+test.skip('a form posted to HTTP is held back, keeps its text, and goes once allowed', async () => {
+    await openSecure(
+        `<form method="post" action="${plain.url('/post')}"><input name="note"><button>Send</button></form>`,
+    );
+    await app.typeInPage('input', 'rye');
+    await app.tapInPage('button');
+    await interstitial();
+    expect(plain.requests).toEqual([]);
+    await app.press('Continue once over HTTP');
+    await app.sees('HTTP is now allowed for this site. Send the form again');
+    await app.tapInPage('button');
+    await eventually(() => expect(plain.hits('/post')).toMatchObject([{ body: 'note=rye' }]));
+});
+
+test('HTTPS that redirects back to HTTP meets the interstitial, not a loop', async () => {
+    secure.routes['/loop'] = redirect(asHttp(secure.url('/loop')));
+    await app.enter(secure.url('/loop'));
+    await interstitial();
+    expect(secure.hits('/loop').length).toBeLessThanOrEqual(2);
+    await app.press('Go back');
+    await app.sees('Keep Awake Browser');
+});
+
+test('a refused connection meets the interstitial, and a failed DNS look-up gets Retry alone', async () => {
+    const closed = await serve();
+    closed.close();
+    await app.enter(closed.url('/'));
+    await interstitial();
+    await app.enter('nowhere.invalid');
+    await app.sees('net::ERR_NAME_NOT_RESOLVED');
+    expect([await app.text('Retry').count(), await app.text('Continue once over HTTP').count()]).toEqual([1, 0]);
+});
+
+test('a bad certificate is never accepted, and is no visit', async () => {
+    await app.enter(forged.url('/'));
+    await app.sees("The site's certificate can't be trusted, so the page was not opened.");
+    expect([await app.text('Continue once over HTTP').count(), forged.requests]).toEqual([0, []]);
+    await app.menu('History');
+    await app.sees('No history');
+});
+
+test('Continue allows that host alone until a restart, and Back steps over the failed attempt', async () => {
+    await openSecure('');
+    await app.enter(plain.url('/', 'old.test'));
+    await app.press('Continue once over HTTP');
+    await app.at(plain.url('/', 'old.test'));
+    await app.tap('back');
+    await app.at(secure.url('/start', 'start.test'));
+    await app.enter(`old.test:${plain.port}/next`);
+    await app.at(plain.url('/next', 'old.test'));
+    await app.enter(plain.url('/', 'other.test'));
+    await interstitial();
+    await app.restart();
+    await app.enter(plain.url('/', 'old.test'));
+    await interstitial();
+});
+
+test('HTTP allowed in incognito is not allowed in a normal tab', async () => {
+    await app.menu('New incognito tab');
+    await app.enter(plain.url('/'));
+    await app.press('Continue once over HTTP');
+    await app.at(plain.url('/'));
+    await app.menu('New tab');
+    await app.enter(plain.url('/'));
+    await interstitial();
+});
+
+test('with HTTPS-only off, a failed prefixed address offers HTTP beside Retry', async () => {
+    await app.install(overHttp());
+    await app.enter(`old.test:${plain.port}`);
+    await app.sees('Retry');
+    await app.press('Continue once over HTTP');
+    await app.at(plain.url('/', 'old.test'));
+});

@@ -1,0 +1,147 @@
+import { eventually, overHttp, quiet, useApp } from '../support/app';
+import { bookmark, visit } from '../support/records';
+import { redirect, useServer } from '../support/server';
+
+const app = useApp();
+const server = useServer({
+    '/rye': '<title>Rye</title>',
+    '/moved': redirect('/rye'),
+    '/app': "<title>App</title><button onclick=\"history.pushState(0, '', '/app/inbox'); document.title = 'Inbox'\">Inbox</button>",
+    '/sticky':
+        '<script>setInterval(() => { document.cookie = "back=1; max-age=999"; localStorage.back = 1; document.title = Math.random() }, 20)</script>',
+});
+
+const listed = (...names) =>
+    eventually(async () =>
+        expect((await app.role('link', /./).allInnerTexts()).map(text => text.split('\n')[0])).toEqual(names),
+    );
+const field = name => app.role('textbox', name);
+
+describe('bookmarks', () => {
+    test('are added, renamed, given a new address, opened and deleted', async () => {
+        await app.open(server.url('/rye'));
+        await app.menu('Bookmark this page');
+        await app.menu('Bookmarks');
+        await app.press('Edit Rye');
+        await field('Name').fill('  <b>My</b>   app ');
+        await field('Address').fill(` ${server.url('/app')} `);
+        await app.press('Save');
+        await app.role('link', /<b>My<\/b> app/).click();
+        await app.at(server.url('/app'));
+        await app.restart();
+        await app.menu('Bookmarks');
+        await app.press('Delete <b>My</b> app');
+        await app.tap('dialog-yes');
+        await app.sees('No bookmarks yet — use the menu star');
+    });
+
+    test('refuse a bad or repeated address beside the field, and ask before typed text is lost', async () => {
+        await app.install({ bookmarks: [bookmark('https://a.test/', 'A'), bookmark('https://b.test/', 'B')] });
+        await app.menu('Bookmarks');
+        await app.press('Edit A');
+        for (const [text, message] of [
+            ['file:///a', /can't be opened/],
+            ['two words', /isn't a web address/],
+            ['b.test', /already bookmarked/],
+        ]) {
+            await field('Address').fill(text);
+            await app.press('Save');
+            await app.page.getByRole('alert').getByText(message).waitFor();
+        }
+        await app.tap('screen-back');
+        await app.tap('dialog-no');
+        expect(await field('Address').inputValue()).toBe('b.test');
+        await app.tap('screen-back');
+        await app.tap('dialog-yes');
+        await listed('A', 'B');
+    });
+});
+
+describe('history', () => {
+    test('holds successful loads and in-page navigations only', async () => {
+        await app.enter(server.url('/moved'));
+        await app.at(server.url('/rye'));
+        await app.open(server.url('/missing'));
+        await app.enter('nowhere.invalid');
+        await app.sees('Retry');
+        await app.open(server.url('/app'));
+        await app.tapInPage('button');
+        await app.menu('History');
+        await listed('Inbox', 'App', 'Rye');
+    });
+
+    test('is grouped by day, searched without case or accents, and deleted by entry', async () => {
+        const history = [
+            visit('https://a.test/', 'Crème brûlée'),
+            visit('https://b.test/', 'Soup', 24 * 60),
+            visit('https://c.test/', 'Crepes', 9000),
+        ];
+        await app.install({ history });
+        await app.menu('History');
+        await app.sees('Today');
+        await app.sees('Yesterday');
+        await field('Search history').fill('CRE');
+        await listed('Crème brûlée', 'Crepes');
+        await app.press('Delete Crepes');
+        await field('Search history').fill('crepes');
+        await app.sees('Nothing in your history matches');
+        await eventually(async () => expect(await app.saved('history')).toHaveLength(2));
+    });
+
+    test.skip('of 5,000 entries builds only a few rows, and suggests at most 8', async () => {
+        await app.install({
+            ...overHttp(),
+            history: Array.from({ length: 5000 }, (_, age) => visit(server.url(`/rye?${age}`), `Loaf ${age}`, age)),
+        });
+        await app.menu('History');
+        await app.sees('Loaf 0');
+        expect(await app.role('link', /./).count()).toBeLessThan(500);
+        await app.back();
+        await app.tap('address-input');
+        await app.id('address-input').fill('loaf 499');
+        await app.sees('Search for “loaf 499”');
+        expect(await app.id('suggestion').count()).toBe(8);
+        await app.id('suggestion').first().click();
+        await app.at(server.url('/rye?499'));
+    });
+});
+
+describe('clearing data', () => {
+    async function clear(...ticks) {
+        await app.menu('Settings');
+        await app.press('Clear browsing data');
+        for (const kind of ticks) {
+            await app.tap(`clear-${kind}`);
+        }
+        await app.press('Clear data');
+        await app.tap('dialog-yes');
+        await app.sees('Browsing data cleared');
+        await app.back();
+        await app.tap('screen-back');
+    }
+
+    test.skip('is not undone by an open page', async () => {
+        await app.open(server.url('/sticky'));
+        await clear();
+        await app.sees('This page was closed to clear its data');
+        await app.device('set', { foreground: false });
+        await quiet();
+        expect(await app.saved('history')).toBeUndefined();
+        await app.open(server.url('/rye'));
+        expect(await app.inPage(() => [document.cookie, localStorage.length])).toEqual(['', 0]);
+    });
+
+    test('takes tabs and bookmarks when ticked, and never settings or site rules', async () => {
+        await app.open(server.url('/rye'));
+        await app.menu('Bookmark this page');
+        await app.inSheet('site-never');
+        await clear('tabs', 'bookmarks');
+        await app.device('set', { foreground: false });
+        await quiet();
+        expect(JSON.stringify(await app.storage())).not.toContain('/rye');
+        expect([await app.saved('siteRules'), await app.saved('settings')]).toMatchObject([
+            [{ keepAwake: 'never' }],
+            { httpsOnly: false },
+        ]);
+    });
+});

@@ -1,0 +1,143 @@
+import { eventually, quiet, useApp } from '../support/app';
+import { RECIPE } from '../support/recipe';
+import { useServer } from '../support/server';
+
+const app = useApp();
+const server = useServer({
+    '/recipe': RECIPE,
+    '/empty': '<form><input></form>',
+    '/mail': '<a href="mailto:cook@bread.test">Write</a><script>location = "tel:123"</script>',
+    '/files':
+        '<a id="file" href="/menu.pdf">Menu</a> <a id="blob" download="a.txt">Blob</a> <input type="file"><script>blob.href = URL.createObjectURL(new Blob(["a"]))</script>',
+    '/menu.pdf': (_request, response) => response.writeHead(200, { 'content-disposition': 'attachment' }).end('Soup'),
+});
+const openRecipe = host => app.open(server.url('/recipe', host));
+
+test('back, forward and Android Back move through the pages', async () => {
+    await openRecipe();
+    await app.open(server.url('/empty'));
+    await app.back();
+    await app.at(server.url('/recipe'));
+    await app.tap('forward');
+    await app.at(server.url('/empty'));
+    expect(await app.id('forward').isDisabled()).toBe(true);
+});
+
+test('refused input stays in the bar with a message, and the page stays', async () => {
+    await openRecipe();
+    await app.enter('FILE:///etc/passwd');
+    await app.shows('toast', expect.stringContaining("can't be opened"));
+    expect([await app.id('address-input').inputValue(), await app.inPage(() => location.pathname)]).toEqual([
+        'FILE:///etc/passwd',
+        '/recipe',
+    ]);
+});
+
+test('find says 0 of 0, clears on an empty query and closes on Escape', async () => {
+    const highlights = count =>
+        eventually(async () =>
+            expect(
+                await app.inPage(() => Math.sign([...CSS.highlights.values()].flatMap(set => [...set]).length)),
+            ).toBe(count),
+        );
+    await openRecipe();
+    await app.menu('Find in page');
+    await app.id('find-input').fill('"); alert(1); ("');
+    await app.shows('find-count', '0 of 0');
+    for (const [query, count] of [
+        ['rye', 1],
+        ['', 0],
+        ['rye', 1],
+    ]) {
+        await app.id('find-input').fill(query);
+        await highlights(count);
+    }
+    await app.page.keyboard.press('Escape');
+    await app.id('menu').waitFor();
+    await highlights(0);
+});
+
+test.skip("reader view keeps headings and lists, at the site's text size", async () => {
+    await openRecipe();
+    await app.tap('menu');
+    await app.press('Raise Text size');
+    await app.press('Reader view');
+    await app.role('heading', 'Ingredients').waitFor();
+    expect(await app.text('400 g wholegrain rye flour').evaluate(text => getComputedStyle(text).fontSize)).toBe(
+        '18.7px',
+    );
+    await app.sees('3.');
+    await app.back();
+    await app.open(server.url('/empty'));
+    await app.menu('Reader view');
+    await app.sees('Reader view not available for this page');
+});
+
+test.skip('text size is kept for the site, and other sites take the default', async () => {
+    const scaled = scale => eventually(async () => expect(await app.inPage(() => devicePixelRatio)).toBeCloseTo(scale));
+    await openRecipe('big.test');
+    await app.tap('menu');
+    await app.press('Raise Text size');
+    await app.press('Raise Text size');
+    await app.back();
+    await scaled(1.2);
+    await app.inSettings(() => app.press('Lower Default text size'));
+    await openRecipe('other.test');
+    await scaled(0.9);
+    await openRecipe('big.test');
+    await scaled(1.2);
+});
+
+test.skip('darkening applies at once and to later pages, and comes off again', async () => {
+    const dark = on =>
+        eventually(async () =>
+            expect(await app.inPage(() => getComputedStyle(document.documentElement).filter !== 'none')).toBe(on),
+        );
+    const toggle = async () => [
+        await app.tap('menu'),
+        await app.role('switch', 'Darken pages').click(),
+        await app.back(),
+    ];
+    await openRecipe();
+    await toggle();
+    await dark(true);
+    await openRecipe('other.test');
+    await dark(true);
+    await toggle();
+    await dark(false);
+});
+
+test('Share and Copy link give the address', async () => {
+    await openRecipe();
+    await app.menu('Share');
+    await app.menu('Copy link');
+    await app.phone({ shared: [server.url('/recipe')], copied: [server.url('/recipe')] });
+});
+
+test('an app link leaves only after a tap and a yes', async () => {
+    await app.enter(server.url('/mail'));
+    await eventually(async () => expect(await app.inPage(() => document.links.length)).toBe(1));
+    await quiet();
+    await app.shows('dialog');
+    for (const answer of ['dialog-no', 'dialog-yes']) {
+        await app.tapInPage('a');
+        await app.tap(answer);
+    }
+    await app.phone({ opened: ['mailto:cook@bread.test'] });
+});
+
+test('a download goes to the system, or gets the toast when it cannot', async () => {
+    await app.open(server.url('/files'));
+    await app.tapInPage('#file');
+    await app.sees('Download started');
+    await app.tapInPage('#blob');
+    await app.sees('No app can handle this download');
+    expect(await app.id('address-input').inputValue()).toBe(server.url('/files'));
+});
+
+test('a tab opened at a download does not keep its address', async () => {
+    await app.enter(server.url('/menu.pdf'));
+    await app.sees('Download started');
+    await app.sees('Keep Awake Browser');
+    expect(await app.id('address-input').inputValue()).toBe('');
+});

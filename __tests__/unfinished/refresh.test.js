@@ -1,0 +1,221 @@
+import { eventually, quiet, sleep, useApp } from '../support/app';
+import { HEAD, TALL, useServer } from '../support/server';
+
+const FIELD = '<input id="field" style="position:absolute;top:500px;height:60px">';
+const GUARD = '<script>onbeforeunload = event => event.preventDefault()</script>';
+
+const stalled = [];
+const app = useApp();
+const server = useServer({
+    '/page': `<title>Page</title>${TALL}`,
+    '/other': '<title>Other</title>',
+    '/form': `${FIELD}${TALL}`,
+    '/editor': `<div id="field" contenteditable style="position:absolute;top:500px;width:200px;height:60px"></div>`,
+    '/guarded': `${FIELD}${GUARD}`,
+    '/order':
+        '<form method="post" action="/receipt"><input type="hidden" name="loaves" value="2"><button style="height:60px">Order</button></form>',
+    '/receipt': '<title>Receipt</title>',
+    // Answers the first request, and leaves each later one waiting.
+    '/slow': (_request, response) =>
+        server.hits('/slow').length === 1
+            ? response.end(`${HEAD}<p>Old page</p><a href="/other" style="position:absolute;top:600px">Other</a>`)
+            : stalled.push(response),
+    '/field': '<input autofocus style="width:100%;height:100px">',
+});
+afterEach(() => stalled.splice(0).forEach(response => response.end()));
+
+const loads = path => server.hits(path).length;
+const spinning = on => eventually(async () => expect(await app.id('refresh-spinner').count()).toBe(Number(on)));
+const typedText = () =>
+    app.inPage(() => document.querySelector('#field').value ?? document.querySelector('#field').textContent);
+
+async function pull() {
+    await sleep(500);
+    await (await app.fingers()).pull();
+}
+
+async function startSlowRefresh() {
+    await app.open(server.url('/slow'));
+    await pull();
+    await eventually(() => expect(loads('/slow')).toBe(2));
+    await spinning(true);
+}
+
+test('the indicator follows the finger, with one tick at the threshold', async () => {
+    await app.open(server.url('/page'));
+    await sleep(500);
+    const fingers = await app.fingers();
+    const heightAfter = async y => {
+        await fingers.moveTo([180, y]);
+        await sleep(150);
+        return (await app.id('pull-indicator').boundingBox()).y;
+    };
+    await fingers.down([180, 100]);
+    const first = await heightAfter(190);
+    await app.phone({ haptics: 0 });
+    expect((await heightAfter(270)) - first).toBeCloseTo(40, 0);
+    await fingers.moveTo([180, 400]);
+    await fingers.up();
+    await app.phone({ haptics: 1, announced: ['Page refreshed'] });
+});
+
+test('a refresh adds no visit, and leaves keep-awake and its deadline alone', async () => {
+    await app.open(server.url('/page'));
+    await app.inSheet('timer-15');
+    await app.device('advance', 5 * 60_000);
+    await pull();
+    await app.phone({ announced: ['Keep awake: Reading', 'Page refreshed'], calls: ['acquire'] });
+    await app.shows('awake-chip', 'Reading 10 min');
+    await app.device('set', { foreground: false });
+    await eventually(async () => expect(await app.saved('history')).toMatchObject([{ title: 'Page', visitCount: 1 }]));
+    expect(loads('/page')).toBe(2);
+});
+
+test('the reload button keeps the scroll position', async () => {
+    await app.open(server.url('/page'));
+    await app.inPage(() => scrollTo(0, 900));
+    await app.tap('reload');
+    await app.phone({ announced: ['Page refreshed'] });
+    await eventually(async () => expect([await app.inPage(() => scrollY), loads('/page')]).toEqual([900, 2]));
+});
+
+test('while a refresh runs the old page stays and another pull asks for nothing; it gives up after 10 seconds', async () => {
+    await startSlowRefresh();
+    await pull();
+    await quiet();
+    expect([loads('/slow'), await app.inPage(() => document.body.innerText)]).toEqual([
+        2,
+        expect.stringContaining('Old page'),
+    ]);
+    await spinning(false);
+    await app.phone({ announced: ['Page not refreshed'] });
+});
+
+describe('the spinner ends, well before it would give up, on', () => {
+    const crash = async () => {
+        const browser = await app.page.context().browser().newBrowserCDPSession();
+        const { targetInfos } = await browser.send('Target.getTargets');
+        const { targetId } = targetInfos.find(target => target.type === 'webview');
+        const { sessionId } = await browser.send('Target.attachToTarget', { targetId, flatten: false });
+        await browser.send('Target.sendMessageToTarget', { sessionId, message: '{"id":1,"method":"Page.crash"}' });
+    };
+    test.each([
+        ['finish', () => stalled.pop().end(HEAD), ['Page refreshed']],
+        ['Stop', () => app.tap('stop'), []],
+        ['a typed address', () => app.enter(server.url('/other')), []],
+        ['a link', () => app.tapInPage('a'), []],
+        ['a new tab', () => app.menu('New tab'), []],
+        ['closing the tab', async () => [await app.tap('tabs'), await app.tap('tab-close'), await app.back()], []],
+        ['a dead renderer', crash, []],
+    ])('%s', async (_name, act, announced) => {
+        await startSlowRefresh();
+        await act();
+        await spinning(false);
+        await quiet();
+        await app.phone({ announced });
+    });
+});
+
+test('a failed refresh ends on the error page, where a pull retries', async () => {
+    server.routes['/flaky'] = '<title>Back again</title>';
+    await app.open(server.url('/flaky'));
+    server.routes['/flaky'] = request => request.socket.destroy();
+    await pull();
+    await app.sees("This page didn't load");
+    await spinning(false);
+    server.routes['/flaky'] = '<title>Back again</title>';
+    const before = loads('/flaky');
+    await pull();
+    await app.phone({ announced: ['Page not refreshed', 'Page refreshed'] });
+    await app.shows('address-summary', `Back again 127.0.0.1:${server.port}`);
+    expect(loads('/flaky')).toBe(before + 1);
+});
+
+describe('nothing is lost:', () => {
+    test.each(['/form', '/editor'])('text typed into %s asks first, and declining keeps it', async path => {
+        await app.open(server.url(path));
+        await app.typeInPage('#field', 'two eggs');
+        await pull();
+        await app.sees('Reload this page?');
+        await app.tap('dialog-no');
+        await spinning(false);
+        expect([loads(path), await typedText()]).toEqual([1, 'two eggs']);
+
+        await app.tap('reload');
+        await app.tap('dialog-yes');
+        await app.phone({ announced: ['Page refreshed'] });
+        await pull();
+        await eventually(() => expect(loads(path)).toBe(3));
+        expect(JSON.stringify(await app.storage())).not.toContain('eggs');
+    });
+
+    test('text that the user deleted again does not ask', async () => {
+        await app.open(server.url('/form'));
+        await app.typeInPage('#field', 'x');
+        await app.page.keyboard.press('Backspace');
+        await pull();
+        await eventually(() => expect(loads('/form')).toBe(2));
+    });
+
+    test("text typed into another site's frame asks too", async () => {
+        server.routes['/framed'] =
+            `<iframe src="${server.url('/field', 'comments.test')}" style="margin-top:500px;height:100px"></iframe>`;
+        await app.open(server.url('/framed'));
+        await app.typeInPage('iframe', 'lovely');
+        await pull();
+        await app.sees('Reload this page?');
+    });
+
+    test('a POST result asks before it is sent again', async () => {
+        await app.open(server.url('/order'));
+        await app.tapInPage('button');
+        await app.at(server.url('/receipt'));
+        await pull();
+        await app.sees('Send the form again?');
+        await app.back();
+        await spinning(false);
+        expect(loads('/receipt')).toBe(1);
+        await pull();
+        await app.tap('dialog-yes');
+        await eventually(() =>
+            expect(server.hits('/receipt').map(request => request.body)).toEqual(['loaves=2', 'loaves=2']),
+        );
+    });
+
+    test("a page's beforeunload is honoured", async () => {
+        await app.open(server.url('/guarded'));
+        await app.tapInPage('#field');
+        await pull();
+        await app.sees('Leave this page?');
+        await app.tap('dialog-no');
+        await spinning(false);
+        await quiet();
+        expect(loads('/guarded')).toBe(1);
+    });
+
+    test('typed text and a beforeunload make one question', async () => {
+        await app.open(server.url('/guarded'));
+        await app.typeInPage('#field', 'draft');
+        await pull();
+        await app.tap('dialog-yes');
+        await app.phone({ announced: ['Page refreshed'] });
+        expect([await app.id('dialog').count(), loads('/guarded')]).toEqual([0, 2]);
+    });
+});
+
+describe('pulling is off', () => {
+    test.each([
+        ['in immersive mode', () => app.menu('Fullscreen')],
+        ['by the switch in Settings', () => app.inSettings(() => app.role('switch', 'Pull to refresh').click())],
+        ['in fullscreen', async () => [await app.tapInPage('#go'), await quiet()]],
+    ])('%s', async (_name, turnOff) => {
+        server.routes['/slides'] =
+            '<button id="go" onclick="document.documentElement.requestFullscreen()">Present</button>';
+        await app.open(server.url('/slides'));
+        await turnOff();
+        await pull();
+        await quiet();
+        expect(loads('/slides')).toBe(1);
+        await app.back();
+    });
+});

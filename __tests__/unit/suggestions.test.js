@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { groupByDay } from '../../src/utils/history';
+import { createMatcher, createSuggester } from '../../src/utils/suggestions';
+
+const daysAgo = days => new Date(Date.UTC(2027, 0, 6) - days * 86_400_000).toISOString();
+const visit = (title, visitCount = 1, days = 0, url = `https://site.test/${title}`) => ({
+    url,
+    title,
+    visitCount,
+    lastVisitedAt: daysAgo(days),
+});
+const titles = links => links.map(link => link.title);
+
+test('ranks by visits and recency, and gives at most 8', () => {
+    const history = [visit('today'), visit('often', 20, 3), visit('long ago', 50, 120), visit('yesterday', 1, 1)];
+    expect(titles(createSuggester(history, [])('site'))).toEqual(['often', 'today', 'yesterday', 'long ago']);
+    expect(
+        createSuggester(
+            Array.from({ length: 20 }, (_, index) => visit(`n${index}`)),
+            [],
+        )('site'),
+    ).toHaveLength(8);
+});
+
+test('a visited bookmark shows once under its own name, and both names find it', () => {
+    const page = visit('Sourdough');
+    const suggest = createSuggester(
+        [visit('Other', 2), page],
+        [{ url: page.url, title: 'Sunday loaf', updatedAt: daysAgo(9) }],
+    );
+    expect(suggest('site')).toMatchObject([{ title: 'Sunday loaf', bookmarked: true }, { title: 'Other' }]);
+    expect([...titles(suggest('sourdough')), ...titles(suggest('sunday'))]).toEqual(['Sunday loaf', 'Sunday loaf']);
+});
+
+test.each([
+    'CREME brulee',
+    ' brûlée  crème ',
+    'cre\u0300me',
+    'https://www.Cook.test/',
+    'cook.test/хлеб',
+    'cook.test/%D1%85',
+])('%j finds the page', query => {
+    const history = [
+        visit('Other'),
+        visit('Crème Brûlée', 1, 0, `https://www.cook.test/${encodeURIComponent('хлеб')}`),
+    ];
+    expect(titles(createSuggester(history, [])(query))).toEqual(['Crème Brûlée']);
+});
+
+test.each(['https', 'www', '.*', '100%', '('])('%j is plain text, and the scheme is not searched', query => {
+    expect(createSuggester([visit('a', 1, 0, 'https://www.cook.test/%zz')], [])(query)).toEqual([]);
+});
+
+test('the matcher finds what a plain filter finds', () => {
+    const text = fc.string({ unit: fc.constantFrom('a', 'b', 'c', ' '), maxLength: 7 });
+    fc.assert(
+        fc.property(fc.array(text, { maxLength: 40 }), text, (texts, query) => {
+            const links = texts.map(title => ({ title, url: '' }));
+            const plain = links.filter(link => query.split(' ').every(word => link.title.includes(word)));
+            expect(createMatcher(links)(query)).toEqual(plain);
+        }),
+        { seed: 3, numRuns: 2000 },
+    );
+});
+
+test('history is grouped by local day, newest first', () => {
+    const at = (title, day, hour) => ({ title, lastVisitedAt: new Date(2027, 0, day, hour, 30).toISOString() });
+    const days = groupByDay([at('c', 6, 0), at('b', 5, 23), at('a', 5, 0)]);
+    expect(days.map(day => titles(day.data))).toEqual([['c'], ['b', 'a']]);
+});

@@ -1,0 +1,13 @@
+// On the desktop a pinch in a frame zooms the whole window, and the page in the frame can't tell.
+
+/** Exposed by launch.ts. */
+declare const resetPinchZoom: () => Promise<void>;
+
+export const isPinchZoomed = (): boolean => (visualViewport?.scale ?? 1) > 1;
+
+/** On a phone each new page starts unzoomed. */
+export const endPinchZoom = (): void => {
+    if (isPinchZoomed()) {
+        void resetPinchZoom();
+    }
+};
