@@ -1,9 +1,9 @@
-import { eventually, quiet, useApp } from '../support/app';
-import { setCookie, TALL, useServer } from '../support/server';
+import { eventually, quiet, appForFile } from '../support/app';
+import { setCookie, TALL, serverForFile } from '../support/server';
 import { makeCertificate } from '../support/tls';
 
 const certificate = makeCertificate();
-const secure = useServer(
+const secure = serverForFile(
     {
         '/': '<title>bread recipe at DuckDuckGo</title>',
         '/recipe': '<title>Rye loaf</title>',
@@ -12,8 +12,11 @@ const secure = useServer(
     },
     certificate.create,
 );
-const plain = useServer({ '/': '<title>Plain page</title>' });
-const app = useApp({}, () => ({ args: [certificate.trust], hosts: [`MAP duckduckgo.com 127.0.0.1:${secure.port}`] }));
+const plain = serverForFile({ '/': '<title>Plain page</title>' });
+const app = appForFile({}, () => ({
+    args: [certificate.trust],
+    hosts: [`MAP duckduckgo.com 127.0.0.1:${secure.port}`],
+}));
 
 async function readRecipe() {
     await app.open(secure.url('/recipe', 'bread.test'));

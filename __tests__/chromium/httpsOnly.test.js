@@ -1,12 +1,12 @@
-import { eventually, overHttp, quiet, useApp } from '../support/app';
-import { redirect, serve, useServer } from '../support/server';
+import { eventually, overHttp, quiet, appForFile } from '../support/app';
+import { redirect, serve, serverForFile } from '../support/server';
 import { makeCertificate } from '../support/tls';
 
 const certificate = makeCertificate();
-const plain = useServer({ '/': '<title>Plain</title>', '/next': '', '/post': '' });
-const secure = useServer({ '/': '<title>Secure</title>' }, certificate.create);
-const forged = useServer({ '/': '' }, makeCertificate().create);
-const app = useApp({}, { args: [certificate.trust] });
+const plain = serverForFile({ '/': '<title>Plain</title>', '/next': '', '/post': '' });
+const secure = serverForFile({ '/': '<title>Secure</title>' }, certificate.create);
+const forged = serverForFile({ '/': '' }, makeCertificate().create);
+const app = appForFile({}, { args: [certificate.trust] });
 
 const asHttp = url => url.replace('https:', 'http:');
 const interstitial = () => app.sees('No secure connection');

@@ -1,9 +1,9 @@
-import { eventually, overHttp, quiet, useApp } from '../support/app';
-import { useServer } from '../support/server';
+import { eventually, overHttp, quiet, appForFile } from '../support/app';
+import { serverForFile } from '../support/server';
 
 const MINUTE = 60_000;
-const app = useApp();
-const server = useServer({
+const app = appForFile();
+const server = serverForFile({
     '/': '<button onclick="this.textContent=\'Tapped\'" style="width:200px;height:200px">Next step</button>',
     '/film': '<div id="film" onclick="this.requestFullscreen()" style="height:300px">Film</div>',
 });

@@ -1,9 +1,9 @@
-import { eventually, overHttp, quiet, useApp } from '../support/app';
+import { eventually, overHttp, quiet, appForFile } from '../support/app';
 import { bookmark, visit } from '../support/records';
-import { redirect, useServer } from '../support/server';
+import { redirect, serverForFile } from '../support/server';
 
-const app = useApp();
-const server = useServer({
+const app = appForFile();
+const server = serverForFile({
     '/rye': '<title>Rye</title>',
     '/moved': redirect('/rye'),
     '/app': "<title>App</title><button onclick=\"history.pushState(0, '', '/app/inbox'); document.title = 'Inbox'\">Inbox</button>",

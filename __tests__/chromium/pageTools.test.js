@@ -1,9 +1,9 @@
-import { eventually, quiet, useApp } from '../support/app';
+import { eventually, quiet, appForFile } from '../support/app';
 import { RECIPE } from '../support/recipe';
-import { useServer } from '../support/server';
+import { serverForFile } from '../support/server';
 
-const app = useApp();
-const server = useServer({
+const app = appForFile();
+const server = serverForFile({
     '/recipe': RECIPE,
     '/empty': '<form><input></form>',
     '/mail': '<a href="mailto:cook@bread.test">Write</a><script>location = "tel:123"</script>',

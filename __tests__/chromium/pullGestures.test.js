@@ -1,8 +1,8 @@
-import { eventually, quiet, sleep, useApp } from '../support/app';
-import { HEAD, useServer } from '../support/server';
+import { eventually, quiet, sleep, appForFile } from '../support/app';
+import { HEAD, serverForFile } from '../support/server';
 
-const app = useApp();
-const server = useServer({ '/frame': '<div style="height:3000px"></div><script>scrollTo(0,500)</script>' });
+const app = appForFile();
+const server = serverForFile({ '/frame': '<div style="height:3000px"></div><script>scrollTo(0,500)</script>' });
 
 const LONG = '<p style="height:5000px;font-size:40px">Simmer gently for twenty minutes</p>';
 const scrolledTo = y => `${LONG}<script>scrollTo(0,${y})</script>`;

@@ -4,11 +4,11 @@ import { join } from 'node:path';
 import { LANGUAGES } from '../../src/constants/languages';
 import { STRINGS } from '../../src/constants/strings';
 import FIXTURE from '../fixtures/storage-v1.json';
-import { App, useApp } from '../support/app';
-import { useServer } from '../support/server';
+import { App, appForFile } from '../support/app';
+import { serverForFile } from '../support/server';
 
-const app = useApp();
-const server = useServer({ '/find': '<title>Results</title>' });
+const app = appForFile();
+const server = serverForFile({ '/find': '<title>Results</title>' });
 
 async function saveAddress(text) {
     await app.id('address-field').fill(text);
@@ -74,9 +74,9 @@ test('with every stored value corrupt the app starts on its defaults', async () 
 
 test('a preview with a profile folder keeps its data between launches', async () => {
     const profileDir = mkdtempSync(join(tmpdir(), 'keep-awake-test-'));
-    const visit = async use => {
+    const visit = async act => {
         const launched = await App.launch({ profileDir });
-        await use(launched).finally(launched.close);
+        await act(launched).finally(launched.close);
     };
     try {
         await visit(first => first.inSettings(() => first.tap('default-timer-30')));

@@ -178,7 +178,7 @@ export class App {
 export const overHttp = (settings = {}) => ({ settings: { httpsOnly: false, ...settings } });
 
 /** One Chromium for the file, with the app installed afresh for each test. An uncaught error in the app fails the test. */
-export function useApp(data = overHttp(), options) {
+export function appForFile(data = overHttp(), options) {
     const app = new App();
     beforeAll(async () => {
         const { page, close, cdp, errors } = await App.launch(typeof options === 'function' ? options() : options);

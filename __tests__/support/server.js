@@ -45,10 +45,12 @@ export async function serve(routes = {}, create = createServer) {
 }
 
 /** One server for the file, which forgets its requests before each test. */
-export function useServer(routes, create) {
+export function serverForFile(routes, create) {
     const server = {};
     beforeAll(async () => Object.assign(server, await serve(routes, create)));
-    beforeEach(() => void server.requests.splice(0));
+    beforeEach(() => {
+        server.requests.length = 0;
+    });
     afterAll(() => server.close());
     return server;
 }

@@ -1,12 +1,12 @@
-import { eventually, quiet, sleep, useApp } from '../support/app';
-import { HEAD, TALL, useServer } from '../support/server';
+import { eventually, quiet, sleep, appForFile } from '../support/app';
+import { HEAD, TALL, serverForFile } from '../support/server';
 
 const FIELD = '<input id="field" style="position:absolute;top:500px;height:60px">';
 const GUARD = '<script>onbeforeunload = event => event.preventDefault()</script>';
 
 const stalled = [];
-const app = useApp();
-const server = useServer({
+const app = appForFile();
+const server = serverForFile({
     '/page': `<title>Page</title>${TALL}`,
     '/other': '<title>Other</title>',
     '/form': `${FIELD}${TALL}`,

@@ -1,10 +1,10 @@
-import { eventually, overHttp, quiet, useApp } from '../support/app';
+import { eventually, overHttp, quiet, appForFile } from '../support/app';
 import { savedTabs } from '../support/records';
-import { setCookie, TALL, useServer } from '../support/server';
+import { setCookie, TALL, serverForFile } from '../support/server';
 
 const ICON = `data:image/svg+xml,${encodeURIComponent('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"><rect width="8" height="8"/></svg>')}`;
-const app = useApp();
-const server = useServer({
+const app = appForFile();
+const server = serverForFile({
     '/page': `<title>Page</title><input>${TALL}`,
     '/form': '<title>Form</title><input>',
     '/icon': (_request, response) => response.end(`<title>Icon</title><link rel="icon" href="${ICON}">`),
