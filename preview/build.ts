@@ -13,6 +13,15 @@ const swapDevice: Plugin = {
     setup: ({ onResolve }) => onResolve({ filter: /\/native\/device$/ }, () => ({ path: edge('device.ts') })),
 };
 
+/** React Navigation's web build ignores Android's Back. */
+const nativeBack: Plugin = {
+    name: 'native-back',
+    setup: ({ onResolve }) =>
+        onResolve({ filter: /^\.\/useBackButton(\.js)?$/ }, ({ resolveDir }) =>
+            resolveDir.includes('@react-navigation') ? { path: join(resolveDir, 'useBackButton.native.js') } : null,
+        ),
+};
+
 /** The real App.tsx as one script for Chromium. */
 export const buildApp = async (): Promise<Uint8Array> => {
     bundlePageScripts();
@@ -26,7 +35,7 @@ export const buildApp = async (): Promise<Uint8Array> => {
         resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
         loader: { '.js': 'jsx', '.png': 'dataurl' },
         logLevel: 'error',
-        plugins: [swapDevice],
+        plugins: [swapDevice, nativeBack],
         alias: {
             'react-native': edge('reactNative.tsx'),
             'react-native-webview': edge('webView/index.tsx'),

@@ -88,7 +88,7 @@ describe('history', () => {
         await eventually(async () => expect(await app.saved('history')).toHaveLength(2));
     });
 
-    test.skip('of 5,000 entries builds only a few rows, and suggests at most 8', async () => {
+    test('of 5,000 entries builds only a few rows, and suggests at most 8', async () => {
         await app.install({
             ...overHttp(),
             history: Array.from({ length: 5000 }, (_, age) => visit(server.url(`/rye?${age}`), `Loaf ${age}`, age)),
@@ -120,7 +120,7 @@ describe('clearing data', () => {
         await app.tap('screen-back');
     }
 
-    test.skip('is not undone by an open page', async () => {
+    test('is not undone by an open page', async () => {
         await app.open(server.url('/sticky'));
         await clear();
         await app.sees('This page was closed to clear its data');

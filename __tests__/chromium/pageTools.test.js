@@ -57,7 +57,7 @@ test('find says 0 of 0, clears on an empty query and closes on Escape', async ()
     await highlights(0);
 });
 
-test.skip("reader view keeps headings and lists, at the site's text size", async () => {
+test("reader view keeps headings and lists, at the site's text size", async () => {
     await openRecipe();
     await app.tap('menu');
     await app.press('Raise Text size');
@@ -73,7 +73,7 @@ test.skip("reader view keeps headings and lists, at the site's text size", async
     await app.sees('Reader view not available for this page');
 });
 
-test.skip('text size is kept for the site, and other sites take the default', async () => {
+test('text size is kept for the site, and other sites take the default', async () => {
     const scaled = scale => eventually(async () => expect(await app.inPage(() => devicePixelRatio)).toBeCloseTo(scale));
     await openRecipe('big.test');
     await app.tap('menu');
@@ -88,7 +88,7 @@ test.skip('text size is kept for the site, and other sites take the default', as
     await scaled(1.2);
 });
 
-test.skip('darkening applies at once and to later pages, and comes off again', async () => {
+test('darkening applies at once and to later pages, and comes off again', async () => {
     const dark = on =>
         eventually(async () =>
             expect(await app.inPage(() => getComputedStyle(document.documentElement).filter !== 'none')).toBe(on),
